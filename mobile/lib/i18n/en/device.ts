@@ -1,0 +1,8 @@
+export const device = {
+  channels: {
+    reminders: 'Event reminders',
+    eventChanges: 'Changes to your events',
+    newContent: 'New bars and events',
+  },
+  pickerDone: 'Done',
+};
