@@ -1,3 +1,8 @@
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+
+import { formatTime } from './timeOfDay';
+import { HOUR_MS, MINUTES_PER_HOUR } from './units';
+
 export const LONDON_TIME_ZONE = 'Europe/London';
 
 /** The wall-clock time in London at one instant. */
@@ -29,6 +34,25 @@ export function getLondonTime(instant: Date): LondonTime {
   return {
     date,
     weekday: new Date(date).getUTCDay(),
-    minuteOfDay: Number(hour) * 60 + Number(minute),
+    minuteOfDay: Number(hour) * MINUTES_PER_HOUR + Number(minute),
   };
+}
+
+/**
+ * Returns the instant at which London's clocks show minuteOfDay on date. A time that a clock change
+ * skips resolves one hour later; a time that it repeats resolves to the first occurrence.
+ */
+export function getLondonInstant(date: string, minuteOfDay: number): Date {
+  const instant = fromZonedTime(`${date}T${formatTime(minuteOfDay)}`, LONDON_TIME_ZONE);
+  // For a repeated time, fromZonedTime picks an occurrence by the time zone of the process.
+  const hourEarlier = new Date(instant.getTime() - HOUR_MS);
+  const firstOccurrence = [hourEarlier, instant].find(
+    (candidate) => getLondonTime(candidate).minuteOfDay === minuteOfDay,
+  );
+  return firstOccurrence ?? new Date(instant.getTime() + HOUR_MS);
+}
+
+/** Returns London's wall-clock time at instant as "HH:mm". */
+export function formatLondonTime(instant: Date): string {
+  return formatTime(getLondonTime(instant).minuteOfDay);
 }
