@@ -1,0 +1,56 @@
+import { matchesFilters, type BarFilterContext } from './filters';
+import { hasMatches, type BarSearch } from './search';
+import { sortBars, type BarResult } from './sortBars';
+import { isNearLondon } from '../geo/distance';
+import type { LatLng } from '../geo/london';
+import { findOutcodeOfPrefix, isPostcodeLike, type Outcode } from '../geo/postcodes';
+import type { Bar } from '../schemas/bar';
+
+export interface FindBarsOptions extends BarFilterContext {
+  bars: readonly Bar[];
+  /** The result of createBarSearch(bars). */
+  search: BarSearch;
+  query: string;
+  /** A position that is not near London counts as unknown. */
+  userPosition: LatLng | null;
+}
+
+export interface FindBarsResult {
+  results: BarResult[];
+  /** The outcode that query names. Distances are measured from it. */
+  outcode: Outcode | null;
+  /** True when query resembles a postcode but matches no outcode and no bar. */
+  isUnknownPostcode: boolean;
+}
+
+/**
+ * Returns the bars that pass the filters: name matches first, then tag matches, each group in the
+ * order of sortBars. A recognised postcode excludes no bar; it only replaces the origin.
+ */
+export function findBars(options: FindBarsOptions): FindBarsResult {
+  const { bars, search, userPosition } = options;
+  const query = options.query.trim();
+  const outcode = findOutcodeOfPrefix(query);
+  const nearbyPosition = userPosition !== null && isNearLondon(userPosition) ? userPosition : null;
+
+  function listResults(isIncluded: (bar: Bar) => boolean): BarResult[] {
+    const includedBars = bars.filter((bar) => isIncluded(bar) && matchesFilters(bar, options));
+    return sortBars(includedBars, outcode ?? nearbyPosition);
+  }
+
+  if (query === '') {
+    return { results: listResults(() => true), outcode, isUnknownPostcode: false };
+  }
+
+  const matches = search(query);
+  const { nameMatchIds, tagMatchIds } = matches;
+  const nameResults = listResults(({ id }) => nameMatchIds.has(id));
+  const otherResults = listResults(({ id }) =>
+    outcode === null ? tagMatchIds.has(id) : !nameMatchIds.has(id),
+  );
+  return {
+    results: [...nameResults, ...otherResults],
+    outcode,
+    isUnknownPostcode: outcode === null && !hasMatches(matches) && isPostcodeLike(query),
+  };
+}
