@@ -1,1 +1,12 @@
-export {};
+export { createProfile } from './accounts/createProfile';
+export { deleteAccount } from './accounts/deleteAccount';
+export { archive } from './catalog/archive';
+export { publishBar, saveBar } from './catalog/bars';
+export { cancelEvent, publishEvent, saveEvent } from './catalog/events';
+export { publishNeighbourhood, saveNeighbourhood } from './catalog/neighbourhoods';
+export { deliverPushJob } from './push/deliverPushJob';
+export { registerDeviceToken, unregisterDeviceToken } from './push/deviceTokens';
+export { copyAuthorToReviews } from './reviews/copyAuthorToReviews';
+export { deleteReview } from './reviews/deleteReview';
+export { hideReview, keepReview, reportReview } from './reviews/moderation';
+export { saveReview } from './reviews/saveReview';
