@@ -20,8 +20,19 @@ const ESM_PACKAGES = [
   'uuid',
 ];
 
+const TIME_ZONES = ['Europe/London', 'America/New_York', 'Asia/Tokyo'];
+
 function createNodeProject(displayName, testMatch) {
   return { displayName, testMatch, testEnvironment: 'node' };
+}
+
+function createTimeZoneProject(timeZone) {
+  return {
+    displayName: timeZone,
+    testMatch: ['<rootDir>/core/**/*.timeZone.test.ts'],
+    testEnvironment: '<rootDir>/tests/support/timeZoneEnvironment.js',
+    testEnvironmentOptions: { timeZone },
+  };
 }
 
 function createNativeProject(displayName, platform, testMatch) {
@@ -46,7 +57,11 @@ function createNativeProject(displayName, platform, testMatch) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    createNodeProject('unit', ['<rootDir>/{core,functions,scripts,dev}/**/*.test.ts']),
+    createNodeProject('unit', [
+      '<rootDir>/{core,functions,scripts,dev}/**/*.test.ts',
+      '!**/*.timeZone.test.ts',
+    ]),
+    ...TIME_ZONES.map(createTimeZoneProject),
     createNativeProject('ios', 'ios', ['<rootDir>/mobile/**/*.test.{ts,tsx}']),
     createNativeProject('android', 'android', ['<rootDir>/mobile/**/*.test.{ts,tsx}']),
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),

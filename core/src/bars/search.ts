@@ -9,6 +9,8 @@ const MAX_QUERY_LENGTH = 100;
 const TERM_SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~\u2000-\u206f]+/;
 /** One edit to a shorter term, a number or a postcode matches too many unrelated names. */
 const TYPO_TOLERANT_TERM_PATTERN = /^\D{4,}$/;
+/** Words that people add to a name that lacks them. */
+const STOP_WORDS = ['and', 'bar', 'the'];
 
 /** Disjoint groups, each in no particular order. */
 export interface BarMatches {
@@ -70,7 +72,7 @@ export function hasMatches({ nameMatchIds, tagMatchIds }: BarMatches): boolean {
 
 /**
  * Returns a search of the names and tags of bars, which builds its index on the first query. Each
- * term matches as a prefix. One typo per term is allowed only when nothing matches without it.
+ * term matches as a prefix. Only when nothing matches, it ignores stop words and one typo per term.
  */
 export function createBarSearch(bars: readonly Bar[]): BarSearch {
   let index: MiniSearch<Bar> | undefined;
@@ -78,6 +80,10 @@ export function createBarSearch(bars: readonly Bar[]): BarSearch {
     index ??= buildIndex(bars);
     const terms = splitTerms(query.slice(0, MAX_QUERY_LENGTH));
     const matches = findMatches(index, terms);
-    return hasMatches(matches) ? matches : findMatches(index, terms.map(buildTypoQuery));
+    if (hasMatches(matches)) {
+      return matches;
+    }
+    const significantTerms = terms.filter((term) => !STOP_WORDS.includes(term));
+    return findMatches(index, significantTerms.map(buildTypoQuery));
   };
 }

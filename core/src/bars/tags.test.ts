@@ -1,0 +1,8 @@
+import { getPopularTags } from './tags';
+import { buildBar } from '../../../tests/support/builders';
+
+test('getPopularTags sorts by usage count, then alphabetically', () => {
+  const bars = [buildBar({ tags: ['Rum', 'tiki'] }), buildBar({ tags: ['tiki', 'agave'] })];
+
+  expect(getPopularTags(bars)).toEqual(['tiki', 'agave', 'Rum']);
+});
