@@ -1,0 +1,147 @@
+import type { SeedNeighbourhood } from '../types';
+
+/** The streets are real; the bars are fictional. */
+export const SHOREDITCH: SeedNeighbourhood = {
+  id: 'shoreditch',
+  name: 'Shoreditch',
+  boundsNE: { lat: 51.532, lng: -0.07 },
+  boundsSW: { lat: 51.5205, lng: -0.089 },
+  bars: [
+    {
+      id: 'ninth-floor',
+      name: 'Ninth Floor',
+      description:
+        'Take the goods lift to the top of a furniture warehouse for the whole City skyline. Half of the roof is covered, so rain rarely stops play.',
+      addressText: '70 Great Eastern Street',
+      postcode: 'EC2A 3JL',
+      lat: 51.5247,
+      lng: -0.0811,
+      priceLevel: 3,
+      tags: ['Rooftop', 'Aperitivo', 'Terrace'],
+      photos: ['spritz', 'rooftop-dusk', 'paloma'],
+      signatureDrink: {
+        name: 'Sunset Spritz',
+        tastingNote: 'Bittersweet orange and prosecco over lots of ice',
+      },
+      hours: [{ days: 'Mon-Sun', open: '12:00', close: '23:00' }],
+      reviewCountByRating: { 5: 9, 4: 8, 3: 2, 2: 1 },
+    },
+    {
+      id: 'mortise-and-malt',
+      name: 'Mortise & Malt',
+      description:
+        'The counter is a cabinetmaker’s bench, vice and all. Whiskies are finished in-house over offcuts of cherry, cedar and oak.',
+      addressText: '29 Rivington Street',
+      postcode: 'EC2A 3DU',
+      lat: 51.526,
+      lng: -0.082,
+      priceLevel: 3,
+      tags: ['Whisky', 'Classics'],
+      photos: ['old-fashioned', 'bottle-shelf', 'boulevardier'],
+      signatureDrink: {
+        name: 'Cedar Old Fashioned',
+        tastingNote: 'Bourbon and brown sugar with a curl of wood smoke',
+      },
+      hours: [{ days: 'Mon-Sun', open: '17:00', close: '00:00' }],
+      reviewCountByRating: { 5: 11, 4: 4, 3: 1 },
+    },
+    {
+      id: 'ultraviolet-laundry',
+      name: 'Ultraviolet Laundry',
+      description:
+        'Ask for a service wash and the third dryer swings open. Beyond it are pink neon, a tiny dance floor and better drinks than the joke requires.',
+      addressText: '11 Hoxton Square',
+      postcode: 'N1 6NU',
+      lat: 51.5277,
+      lng: -0.0804,
+      priceLevel: 2,
+      tags: ['Late night', 'Speakeasy', 'Gin'],
+      photos: ['aviation', 'mirror-ball-party'],
+      signatureDrink: {
+        name: 'Lavender Rinse',
+        tastingNote: 'Gin, lemon and lavender, fresh rather than soapy',
+      },
+      hours: [{ days: 'Mon-Sun', open: '20:00', close: '03:00' }],
+      reviewCountByRating: { 5: 4, 4: 5, 3: 2, 2: 1 },
+    },
+    {
+      id: 'peel-and-pith',
+      name: 'Peel & Pith',
+      description:
+        'A bar that fills one small bin a week. Husks become cordials, coffee grounds become liqueur, and none of it tastes like a lecture.',
+      addressText: '42 Redchurch Street',
+      postcode: 'E2 7DP',
+      lat: 51.5242,
+      lng: -0.0763,
+      priceLevel: 2,
+      tags: ['Experimental', 'Alcohol-free list', 'Walk-ins'],
+      photos: ['gimlet', 'bar-tools', 'highball'],
+      signatureDrink: {
+        name: 'Whole Lime Gimlet',
+        tastingNote: 'Tart and fragrant, made with every part of the fruit',
+      },
+      hours: [{ days: 'Mon-Sun', open: '16:00', close: '00:00' }],
+      reviewCountByRating: { 5: 10, 4: 3 },
+    },
+    {
+      id: 'la-tobala',
+      name: 'La Tobalá',
+      description:
+        'Mezcal from eleven Oaxacan families, each introduced by name. Sip it from a clay cup or let the bar shake it with lime.',
+      addressText: '96 Curtain Road',
+      postcode: 'EC2A 3AA',
+      lat: 51.5253,
+      lng: -0.0804,
+      priceLevel: 2,
+      tags: ['Agave', 'Late night'],
+      photos: ['margarita', 'paloma', 'bottle-shelf'],
+      signatureDrink: {
+        name: 'Mezcal Margarita',
+        tastingNote: 'Smoky and sharp, with a little chilli salt',
+      },
+      hours: [
+        { days: 'Sun-Thu', open: '17:00', close: '00:00' },
+        { days: 'Fri-Sat', open: '17:00', close: '02:00' },
+      ],
+      reviewCountByRating: { 5: 6, 4: 4, 3: 1 },
+    },
+    {
+      id: 'the-weavers-knot',
+      name: 'The Weaver’s Knot',
+      description:
+        'The attic of a silk weaver’s house, lit only by candles. It is four flights up and seats eighteen, so it pays to arrive at opening time.',
+      addressText: '17 Folgate Street',
+      postcode: 'E1 6BX',
+      lat: 51.521,
+      lng: -0.0769,
+      priceLevel: 3,
+      tags: ['Classics', 'Speakeasy'],
+      photos: ['manhattan', 'lamplit-counter'],
+      signatureDrink: {
+        name: 'Silk Manhattan',
+        tastingNote: 'Rye and sweet vermouth, smooth with dark cherry',
+      },
+      hours: [{ days: 'Tue-Sat', open: '18:00', close: '00:00' }],
+      reviewCountByRating: { 5: 6, 4: 2, 3: 1 },
+    },
+    {
+      id: 'grounds-for-appeal',
+      name: 'Grounds for Appeal',
+      description:
+        'A coffee roaster that never quite gets round to closing. Laptops are banished at five, when the shakers come out.',
+      addressText: '5 Calvert Avenue',
+      postcode: 'E2 7JP',
+      lat: 51.5262,
+      lng: -0.0766,
+      priceLevel: 1,
+      tags: ['Walk-ins', 'Terrace', 'Alcohol-free list'],
+      photos: ['espresso-martini', 'negroni'],
+      signatureDrink: {
+        name: 'Flat White Martini',
+        tastingNote: 'Espresso, vodka and vanilla, mellow and creamy',
+      },
+      hours: [{ days: 'Mon-Sun', open: '08:00', close: '23:00' }],
+      reviewCountByRating: { 5: 3, 4: 4, 3: 2 },
+    },
+  ],
+};

@@ -1,0 +1,171 @@
+// Every review and author in this file is fictional.
+import { MEMBER_ACCOUNT } from './accounts';
+import type { Rating, SeedReview } from './types';
+
+/** Reviews that are seeded as written, in addition to the generated ones. */
+export const FIXED_REVIEWS: SeedReview[] = [
+  {
+    barId: 'violet-ledger',
+    userId: MEMBER_ACCOUNT.userId,
+    authorName: MEMBER_ACCOUNT.displayName,
+    rating: 5,
+    text: 'They really did look up what I had last time, then made me something even better.',
+    ageDays: 3,
+    reporterIds: [],
+  },
+  {
+    barId: 'salt-cellar-cantina',
+    userId: 'reported-author-1',
+    authorName: 'VIP Guest Lists',
+    rating: 5,
+    text: 'SKIP EVERY QUEUE IN LONDON!!! Half-price wristbands at example.com/vip, today only!!!',
+    ageDays: 1,
+    reporterIds: ['author-1', 'author-2', 'author-3'],
+  },
+  {
+    barId: 'feedback-loop',
+    userId: 'reported-author-2',
+    authorName: 'Gaz',
+    rating: 1,
+    text: 'Never got in. The clown on the door should be sacked, and anyone who drinks here is an idiot.',
+    ageDays: 2,
+    reporterIds: ['author-4'],
+  },
+];
+
+/** A bar can have at most one generated review per name. */
+export const AUTHOR_NAMES = [
+  'Priya N.',
+  'Tom Ashby',
+  'Chloé',
+  'Marcus O.',
+  'Hannah W.',
+  'Kenji',
+  'Aoife Byrne',
+  'Dev P.',
+  'Sofia R.',
+  'Callum',
+  'Yasmin H.',
+  'Ollie Grant',
+  'Ngozi',
+  'Ben T.',
+  'Marta K.',
+  'Rhys',
+  'Imogen Lowe',
+  'Tariq A.',
+  'Freya',
+  'Luca B.',
+  'Mei Lin',
+  'Jonno',
+  'Esther A.',
+  'Will Farrow',
+  'Anika',
+  'Mateo G.',
+  'Bea',
+  'Kwame D.',
+  'Niamh C.',
+  'Arjun',
+  'Rosie Hale',
+  'Emre Y.',
+  'Tilly',
+  'Joel M.',
+  'Ingrid S.',
+  'Femi',
+  'Carys Pugh',
+  'Hugo L.',
+  'Zainab',
+  'Pete R.',
+  'Leila F.',
+  'Stan',
+  'Orla Quinn',
+  'Nikhil J.',
+  'Georgie',
+  'Andrés V.',
+  'Jess K.',
+  'Tomasz',
+];
+
+/**
+ * A generated review joins one opening to one closing of its rating, with "{drink}" replaced by the
+ * bar's signature drink. The two lists have coprime lengths, so every pair is used before any repeats.
+ */
+export const REVIEW_TEMPLATES: { rating: Rating; openings: string[]; closings: string[] }[] = [
+  {
+    rating: 5,
+    openings: [
+      'The {drink} is the best thing I have drunk all year.',
+      'Came for one and stayed for three.',
+      'I know nothing about cocktails and was never once made to feel it.',
+      'Sat at the counter and watched every drink being made.',
+      'Took my sister for her birthday and they could not have been kinder.',
+      'Told them what I usually like and they got it exactly right.',
+      'Fourth visit, and the {drink} has been perfect every time.',
+      'Worth crossing London for.',
+      'A friend made me order the {drink} and I owe her one.',
+      'The sort of place you want to keep to yourself.',
+      'Every detail has been thought about, right down to the ice.',
+      'We had planned to move on after one round and never did.',
+      'Brought a sceptical dad, who now talks about the {drink} constantly.',
+    ],
+    closings: [
+      'Already planning the next trip.',
+      'Our water was topped up all night without our asking.',
+      'Go early if you want the good seats.',
+      'They even wrote the recipe on a napkin for me.',
+      '',
+      'Busy, but we never felt rushed.',
+      'This is where I will bring visitors from now on.',
+      'The staff clearly love what they do, and they are happy to explain it without showing off.',
+      'My friend was not drinking and got just as much care.',
+      'Worth every penny.',
+      'Nearly missed the train home and would not have minded.',
+    ],
+  },
+  {
+    rating: 4,
+    openings: [
+      'Really good drinks and a warm welcome.',
+      'The {drink} lives up to the talk.',
+      'A lovely spot for a catch-up.',
+      'A short menu with no weak links that we could find.',
+      'Dropped in on a whim and was glad I did.',
+      'Start with the {drink}, then ask what else they are proud of.',
+      'Great atmosphere, and the bartenders know their stuff.',
+    ],
+    closings: [
+      'It fills up quickly, so expect a short wait.',
+      'A few more snacks would make it a five.',
+      '',
+      'A little loud later on, but we will be back.',
+      'The second round took a while, which is my only grumble.',
+    ],
+  },
+  {
+    rating: 3,
+    openings: [
+      'The {drink} was good; the rest were a bit sweet for me.',
+      'Nice room, decent drinks.',
+      'Perhaps we caught it on an off night.',
+      'Fine if you are passing.',
+    ],
+    closings: [
+      'Service was friendly but stretched.',
+      'I would try again midweek.',
+      'I expected a little more for the money.',
+    ],
+  },
+  {
+    rating: 2,
+    openings: [
+      'Waited half an hour for a watery {drink}.',
+      'Too crowded to enjoy.',
+      'Our order was forgotten twice.',
+    ],
+    closings: ['A shame, as the room is lovely.', 'They did apologise, to be fair.'],
+  },
+  {
+    rating: 1,
+    openings: ['Queued for an hour and could not get near the bar.', 'Could not hear a word.'],
+    closings: ['Not for me.'],
+  },
+];
