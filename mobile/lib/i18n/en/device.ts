@@ -4,5 +4,5 @@ export const device = {
     eventChanges: 'Changes to your events',
     newContent: 'New bars and events',
   },
-  pickerDone: 'Done',
+  selectedPin: 'Selected pin: %{name}',
 };
