@@ -1,4 +1,5 @@
 import { isOpenAfterMidnight, isOpenAt } from './openStatus';
+import { hasTag } from './tags';
 import type { Bar } from '../schemas/bar';
 import type { LondonTime } from '../time/londonTime';
 
@@ -36,7 +37,7 @@ export function matchesFilters(
     (filters.neighbourhoodId === null || bar.neighbourhoodId === filters.neighbourhoodId) &&
     (!filters.isSavedOnly || savedBarIds.has(bar.id)) &&
     (filters.priceLevels.length === 0 || filters.priceLevels.includes(bar.priceLevel)) &&
-    (filters.tags.length === 0 || filters.tags.some((tag) => bar.tags.includes(tag))) &&
+    (filters.tags.length === 0 || filters.tags.some((tag) => hasTag(bar, tag))) &&
     (!filters.isOpenAfterMidnight || isOpenAfterMidnight(bar.hours)) &&
     (!filters.isOpenNow || isOpenAt(bar.hours, londonTime))
   );

@@ -48,6 +48,7 @@ describe('filters', () => {
     [{ isOpenAfterMidnight: true }, {}, { hours: buildDailyHours('17:00', '00:00') }],
     [{ isSavedOnly: true }, { id: 'saved-bar' }, {}],
     [{ priceLevels: [1, 3] }, { priceLevel: 3 }, { priceLevel: 2 }],
+    [{ tags: ['Gin'] }, { tags: ['gin'] }, { tags: ['Ginger'] }],
     [{ tags: ['rum', 'gin'] }, { tags: ['gin'] }, { tags: ['agave'] }],
     [{ tags: ['gin'], priceLevels: [1] }, { tags: ['gin'], priceLevel: 1 }, { tags: ['gin'] }],
   ])('%j keeps only the matching bar', (filters, includedFields, excludedFields) => {

@@ -6,3 +6,9 @@ test('getPopularTags sorts by usage count, then alphabetically', () => {
 
   expect(getPopularTags(bars)).toEqual(['tiki', 'agave', 'Rum']);
 });
+
+test('getPopularTags merges tags that differ only in case', () => {
+  const bars = [buildBar({ tags: ['Agave', 'Gin'] }), buildBar({ tags: ['gin'] })];
+
+  expect(getPopularTags(bars)).toEqual(['Gin', 'Agave']);
+});

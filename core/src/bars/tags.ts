@@ -1,13 +1,21 @@
+// Editors type tags freely, so tags that differ only in case count as one.
 import type { Bar } from '../schemas/bar';
 import { compareStrings } from '../text/compareStrings';
 
-/** Returns every tag of bars, most used first, then alphabetically. */
+export function hasTag(bar: Bar, tag: string): boolean {
+  return bar.tags.some((barTag) => barTag.toLowerCase() === tag.toLowerCase());
+}
+
+/** Returns the first spelling of every tag of bars, most used first, then alphabetically. */
 export function getPopularTags(bars: readonly Bar[]): string[] {
-  const countsByTag = new Map<string, number>();
+  const usageByKey = new Map<string, { key: string; tag: string; count: number }>();
   for (const tag of bars.flatMap((bar) => bar.tags)) {
-    countsByTag.set(tag, (countsByTag.get(tag) ?? 0) + 1);
+    const key = tag.toLowerCase();
+    const usage = usageByKey.get(key) ?? { key, tag, count: 0 };
+    usage.count += 1;
+    usageByKey.set(key, usage);
   }
-  return Array.from(countsByTag, ([tag, count]) => ({ tag, count }))
-    .sort((a, b) => b.count - a.count || compareStrings(a.tag.toLowerCase(), b.tag.toLowerCase()))
+  return [...usageByKey.values()]
+    .sort((a, b) => b.count - a.count || compareStrings(a.key, b.key))
     .map(({ tag }) => tag);
 }
