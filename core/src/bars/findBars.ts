@@ -23,6 +23,11 @@ export interface FindBarsResult {
   isUnknownPostcode: boolean;
 }
 
+function excludeBars(bars: readonly Bar[], excludedBars: Bar[]): Bar[] {
+  const excludedIds = new Set(excludedBars.map(({ id }) => id));
+  return bars.filter(({ id }) => !excludedIds.has(id));
+}
+
 /**
  * Returns the bars that pass the filters: name matches first, then tag matches, each group in the
  * order of sortBars. A recognised postcode excludes no bar; it only replaces the origin.
@@ -33,23 +38,19 @@ export function findBars(options: FindBarsOptions): FindBarsResult {
   const outcode = findOutcodeOfPrefix(query);
   const nearbyPosition = userPosition !== null && isNearLondon(userPosition) ? userPosition : null;
 
-  function listResults(isIncluded: (bar: Bar) => boolean): BarResult[] {
-    const includedBars = bars.filter((bar) => isIncluded(bar) && matchesFilters(bar, options));
-    return sortBars(includedBars, outcode ?? nearbyPosition);
+  function listResults(candidates: readonly Bar[]): BarResult[] {
+    const filteredBars = candidates.filter((bar) => matchesFilters(bar, options));
+    return sortBars(filteredBars, outcode ?? nearbyPosition);
   }
 
   if (query === '') {
-    return { results: listResults(() => true), outcode, isUnknownPostcode: false };
+    return { results: listResults(bars), outcode, isUnknownPostcode: false };
   }
 
   const matches = search(query);
-  const { nameMatchIds, tagMatchIds } = matches;
-  const nameResults = listResults(({ id }) => nameMatchIds.has(id));
-  const otherResults = listResults(({ id }) =>
-    outcode === null ? tagMatchIds.has(id) : !nameMatchIds.has(id),
-  );
+  const otherBars = outcode === null ? matches.tagMatches : excludeBars(bars, matches.nameMatches);
   return {
-    results: [...nameResults, ...otherResults],
+    results: [...listResults(matches.nameMatches), ...listResults(otherBars)],
     outcode,
     isUnknownPostcode: outcode === null && !hasMatches(matches) && isPostcodeLike(query),
   };

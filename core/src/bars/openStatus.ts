@@ -17,7 +17,14 @@ export type OpenStatus =
   | { kind: 'closed'; opensAt: string; opensOnWeekday: number | null };
 
 export function isOpenAt(hours: readonly OpeningHours[], londonTime: LondonTime): boolean {
-  return hours.some((entry) => getEntryPeriod(entry, londonTime).minutesUntilOpen <= 0);
+  const today = londonTime.weekday;
+  const yesterday = (today + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  // Runs for every bar on each keystroke, so the entries of other days are skipped unparsed.
+  return hours.some(
+    (entry) =>
+      (entry.day === today || entry.day === yesterday) &&
+      getEntryPeriod(entry, londonTime).minutesUntilOpen <= 0,
+  );
 }
 
 export function getOpenStatus(hours: readonly OpeningHours[], londonTime: LondonTime): OpenStatus {

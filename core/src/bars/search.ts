@@ -1,4 +1,4 @@
-import MiniSearch, { type Query, type SearchResult } from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 
 import type { Bar } from '../schemas/bar';
 import { normaliseText } from '../text/normaliseText';
@@ -14,24 +14,34 @@ const STOP_WORDS = ['and', 'bar', 'the'];
 
 /** Disjoint groups, each in no particular order. */
 export interface BarMatches {
-  nameMatchIds: ReadonlySet<string>;
+  nameMatches: Bar[];
   /** Bars that need a tag to match every term of the query. */
-  tagMatchIds: ReadonlySet<string>;
+  tagMatches: Bar[];
 }
 
 export type BarSearch = (query: string) => BarMatches;
+
+/** MiniSearch's radix tree without its relevance scores, which the order of results ignores. */
+type TermIndex = SearchableMap<Bar[]>;
+
+interface BarIndex {
+  names: TermIndex;
+  tags: TermIndex;
+}
+
+type TermMatcher = (index: TermIndex, term: string) => Bar[];
 
 function splitTerms(text: string): string[] {
   return normaliseText(text).split(TERM_SEPARATOR_PATTERN).filter(Boolean);
 }
 
-function buildIndex(bars: readonly Bar[]): MiniSearch<Bar> {
-  const index = new MiniSearch<Bar>({
-    fields: ['name', 'tags'],
-    tokenize: splitTerms,
-    searchOptions: { prefix: true },
-  });
-  index.addAll(bars);
+function buildTermIndex(bars: readonly Bar[], getText: (bar: Bar) => string): TermIndex {
+  const index: TermIndex = new SearchableMap();
+  for (const bar of bars) {
+    for (const term of splitTerms(getText(bar))) {
+      index.fetch(term, () => []).push(bar);
+    }
+  }
   return index;
 }
 
@@ -44,30 +54,43 @@ function getTranspositions(term: string): string[] {
   );
 }
 
-function buildTypoQuery(term: string): Query {
+function matchPrefix(index: TermIndex, term: string): Bar[] {
+  return [...index.atPrefix(term).values()].flat();
+}
+
+function matchPrefixOrTypo(index: TermIndex, term: string): Bar[] {
   if (!TYPO_TOLERANT_TERM_PATTERN.test(term)) {
-    return term;
+    return matchPrefix(index, term);
   }
-  // MiniSearch counts a transposition as two edits, so those are listed separately.
-  return {
-    combineWith: 'OR',
-    queries: [{ queries: [term], fuzzy: 1 }, ...getTranspositions(term)],
-  };
+  const fuzzyMatches = [...index.fuzzyGet(term, 1).values()].flatMap(([bars]) => bars);
+  // fuzzyGet counts a transposition as two edits.
+  const prefixes = [term, ...getTranspositions(term)];
+  return fuzzyMatches.concat(prefixes.flatMap((prefix) => matchPrefix(index, prefix)));
 }
 
-function getResultIds(results: SearchResult[]): string[] {
-  return results.map(({ id }) => String(id));
+function intersectSets([firstSet = new Set(), ...otherSets]: Set<Bar>[]): Bar[] {
+  return [...firstSet].filter((bar) => otherSets.every((set) => set.has(bar)));
 }
 
-function findMatches(index: MiniSearch<Bar>, queries: Query[]): BarMatches {
-  const query: Query = { combineWith: 'AND', queries };
-  const nameMatchIds = new Set(getResultIds(index.search(query, { fields: ['name'] })));
-  const matchIds = getResultIds(index.search(query));
-  return { nameMatchIds, tagMatchIds: new Set(matchIds.filter((id) => !nameMatchIds.has(id))) };
+function findMatches(index: BarIndex, terms: string[], matchTerm: TermMatcher): BarMatches {
+  const nameSets: Set<Bar>[] = [];
+  const nameOrTagSets: Set<Bar>[] = [];
+  for (const term of terms) {
+    const namedBars = matchTerm(index.names, term);
+    nameSets.push(new Set(namedBars));
+    nameOrTagSets.push(new Set(namedBars.concat(matchTerm(index.tags, term))));
+  }
+
+  const matches: BarMatches = { nameMatches: [], tagMatches: [] };
+  for (const bar of intersectSets(nameOrTagSets)) {
+    const group = nameSets.every((set) => set.has(bar)) ? matches.nameMatches : matches.tagMatches;
+    group.push(bar);
+  }
+  return matches;
 }
 
-export function hasMatches({ nameMatchIds, tagMatchIds }: BarMatches): boolean {
-  return nameMatchIds.size > 0 || tagMatchIds.size > 0;
+export function hasMatches({ nameMatches, tagMatches }: BarMatches): boolean {
+  return nameMatches.length > 0 || tagMatches.length > 0;
 }
 
 /**
@@ -75,15 +98,18 @@ export function hasMatches({ nameMatchIds, tagMatchIds }: BarMatches): boolean {
  * term matches as a prefix. Only when nothing matches, it ignores stop words and one typo per term.
  */
 export function createBarSearch(bars: readonly Bar[]): BarSearch {
-  let index: MiniSearch<Bar> | undefined;
+  let index: BarIndex | undefined;
   return (query) => {
-    index ??= buildIndex(bars);
+    index ??= {
+      names: buildTermIndex(bars, ({ name }) => name),
+      tags: buildTermIndex(bars, ({ tags }) => tags.join(' ')),
+    };
     const terms = splitTerms(query.slice(0, MAX_QUERY_LENGTH));
-    const matches = findMatches(index, terms);
+    const matches = findMatches(index, terms, matchPrefix);
     if (hasMatches(matches)) {
       return matches;
     }
     const significantTerms = terms.filter((term) => !STOP_WORDS.includes(term));
-    return findMatches(index, significantTerms.map(buildTypoQuery));
+    return findMatches(index, significantTerms, matchPrefixOrTypo);
   };
 }
