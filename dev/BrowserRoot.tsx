@@ -13,10 +13,11 @@ import {
 import { createBrowserSystem } from './standIns/browser/browserSystem';
 import { LeafletMapView } from './standIns/browser/map/LeafletMapView';
 import { NotificationBanner } from './standIns/browser/NotificationBanner';
+import { createScriptedPushGateway } from './standIns/browser/scriptedPushGateway';
 import { DEV_CONTACT_EMAIL, EMULATOR_HOST } from './standIns/devSettings';
 import { createFakeProviderSignIn } from './standIns/fakeProviderSignIn';
-import { createFakePushGateway } from './standIns/fakePushGateway';
 import { createFirebaseHandles } from '../mobile/lib/device/firebase';
+import { createFirestorePushGateway } from '../mobile/lib/notifications/firestorePushGateway';
 import type { Services } from '../mobile/lib/services';
 
 // docs/running-on-a-phone.md lists the query parameters.
@@ -32,7 +33,10 @@ const services: Services = {
   connectivity: browserConnectivity,
   location,
   notifications,
-  pushGateway: createFakePushGateway(),
+  pushGateway:
+    query.get('push') === 'scripted'
+      ? createScriptedPushGateway(notifications)
+      : createFirestorePushGateway({ firebase, storage: AsyncStorage, notifications }),
   system: createBrowserSystem([location, notifications]),
   providerSignIn: createFakeProviderSignIn(),
   MapView: query.get('map') === 'none' ? null : LeafletMapView,
