@@ -1,6 +1,7 @@
 import {
   eventRequestSchema,
   eventSchema,
+  getEventPhase,
   saveEventRequestSchema,
   type CatalogEvent,
   type EventFields,
@@ -16,8 +17,8 @@ import { defineEditorCallable } from '../shared/callable';
 import { createError } from '../shared/errors';
 import { runTransaction } from '../shared/firestore';
 
-function hasEnded({ endAt }: EventFields): boolean {
-  return endAt < new Date();
+function hasEnded(event: EventFields): boolean {
+  return getEventPhase(event, new Date()) === 'ended';
 }
 
 function hasTimeOrVenueChanged(before: EventFields, after: EventFields): boolean {

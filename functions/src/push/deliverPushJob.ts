@@ -1,12 +1,14 @@
 import { FUNCTIONS_REGION, pushPayloadSchema } from '@bramble/core';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 
-import { firestorePushSender } from './firestorePushSender';
+import { createFirestorePushSender } from './firestorePushSender';
 import { readRecipientTokens } from './recipients';
-import { collections } from '../shared/firestore';
+import { collections, firestore, parseSnapshot } from '../shared/firestore';
 
 /** The maximum for an event-driven function. */
 const TIMEOUT_SECONDS = 540;
+
+const pushSender = createFirestorePushSender(firestore);
 
 /** Sends a job to its recipients and then deletes it, so pushJobs holds only unfinished jobs. */
 export const deliverPushJob = onDocumentCreated(
@@ -16,11 +18,16 @@ export const deliverPushJob = onDocumentCreated(
     retry: true,
     timeoutSeconds: TIMEOUT_SECONDS,
   },
-  async ({ data: job, params: { jobId } }) => {
-    const payload = pushPayloadSchema.parse(job?.data());
-    for await (const deviceTokens of readRecipientTokens(payload)) {
-      await firestorePushSender.sendMessage(deviceTokens, { jobId, payload });
+  async ({ params: { jobId } }) => {
+    const jobRef = collections.pushJobs.doc(jobId);
+    const payload = parseSnapshot(await jobRef.get(), pushPayloadSchema);
+    // A trigger event can be delivered again after its job has finished.
+    if (payload === null) {
+      return;
     }
-    await collections.pushJobs.doc(jobId).delete();
+    for await (const deviceTokens of readRecipientTokens(payload)) {
+      await pushSender.sendMessage(deviceTokens, { jobId, payload });
+    }
+    await jobRef.delete();
   },
 );
