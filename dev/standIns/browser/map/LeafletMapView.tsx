@@ -1,3 +1,5 @@
+// Fast Refresh would otherwise rerun the effects of MapContent on a map that has been removed.
+// @refresh reset
 import 'leaflet/dist/leaflet.css';
 import './map.css';
 

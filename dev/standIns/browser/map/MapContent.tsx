@@ -10,6 +10,7 @@ import {
 } from '../../../../mobile/lib/device/map/mapFeatures';
 import { NO_INSETS } from '../../../../mobile/lib/device/map/mapOptions';
 import { translate } from '../../../../mobile/lib/i18n';
+import { ZOOM_LEVELS } from '../../../../mobile/lib/mapZoom';
 import type { MapCamera, MapPin, MapViewProps } from '../../../../mobile/lib/services';
 
 interface MapContentProps extends MapViewProps {
@@ -39,13 +40,14 @@ export function MapContent({
 
   const reportViewport = useEffectEvent(() => onViewportChange?.(getViewport(map, insets)));
   const reportPins = useEffectEvent((pinIds: string[]) => onPinsPress?.(pinIds));
-  const reportSelectedPin = useEffectEvent((pin: MapPin) =>
-    onPinsPress?.(getCoincidentPinIds(pin, pins)),
-  );
   const applyCamera = useEffectEvent((nextCamera: MapCamera) => {
     const isMotionReduced = matchMedia('(prefers-reduced-motion: reduce)').matches;
     moveCamera(map, nextCamera, insets, hasCameraRef.current && !isMotionReduced);
     hasCameraRef.current = true;
+  });
+  const handleSelectedPinPress = useEffectEvent((pin: MapPin) => {
+    applyCamera({ centre: pin, zoomLevel: ZOOM_LEVELS.building });
+    onPinsPress?.(getCoincidentPinIds(pin, pins));
   });
 
   useEffect(() => {
@@ -72,7 +74,7 @@ export function MapContent({
       const label = translate('device.selectedPin', { name: selectedPin.name });
       return addLayer(
         map,
-        createSelectedMarker(selectedPin, label, () => reportSelectedPin(selectedPin)),
+        createSelectedMarker(selectedPin, label, () => handleSelectedPinPress(selectedPin)),
       );
     }
   }, [map, selectedPin]);

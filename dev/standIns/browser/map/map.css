@@ -155,7 +155,7 @@
   border-radius: 18px;
   background:
     var(--glass-icon) center / 24px no-repeat,
-    linear-gradient(160deg, #f58bc4, #8b5cf6, #2a1263);
+    linear-gradient(135deg, var(--saved), var(--primary));
   box-shadow:
     0 0 0 4px var(--primary),
     0 6px 14px 2px rgb(0 0 0 / 35%);

@@ -11,7 +11,7 @@ import { RouteLayers } from './RouteLayers';
 import { SelectedPinMarker } from './SelectedPinMarker';
 import { UserPositionLayers } from './UserPositionLayers';
 import { ZOOM_LEVELS } from '../../mapZoom';
-import type { MapCamera, MapViewProps } from '../../services';
+import type { MapCamera, MapPin, MapViewProps } from '../../services';
 import { useTheme } from '../../theme';
 
 const LOGO_MARGIN_POINTS = 8;
@@ -51,6 +51,12 @@ export function MapboxMapView({
   const handleCameraChange = useEffectEvent(moveCamera);
   useEffect(() => handleCameraChange(camera), [camera]);
 
+  function handleSelectedPinPress(pin: MapPin): void {
+    // Zooming in uncovers the pins and clusters under the tile.
+    moveCamera({ centre: pin, zoomLevel: ZOOM_LEVELS.building });
+    onPinsPress?.(getCoincidentPinIds(pin, pins));
+  }
+
   const logoBottom = insets.bottom + LOGO_MARGIN_POINTS;
   return (
     <MapView
@@ -87,7 +93,7 @@ export function MapboxMapView({
         <SelectedPinMarker
           key={selectedPin.id}
           pin={selectedPin}
-          onPress={() => onPinsPress?.(getCoincidentPinIds(selectedPin, pins))}
+          onPress={() => handleSelectedPinPress(selectedPin)}
         />
       )}
     </MapView>
