@@ -50,11 +50,15 @@ service cloud.firestore {
     }
 
     function isValidId(value) {
-      return value is string && value.matches('[\\w-]{1,300}');
+      return value is string && value.matches('[\\w-]{1,300}') && !value.matches('__.*');
     }
 
+    // Patterns count code points, as zod does; size() counts an emoji twice, and trim() keeps
+    // Unicode spaces.
     function isValidDisplayName(value) {
-      return value is string && value.trim().size() >= 2 && value.size() <= 40;
+      return value is string
+        && value.matches('(?s).{2,40}')
+        && value.replace('[\\s\\v\\p{Z}\\x{FEFF}]', '').matches('.{2,}');
     }
 
     function isValidAvatarUrl(value) {
