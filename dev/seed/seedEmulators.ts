@@ -3,22 +3,14 @@ import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
 import { buildDocuments, type SeedDocument } from './buildDocuments';
+import { EMULATOR_FIREBASE_OPTIONS } from '../emulators';
 import { SEED_ACCOUNTS } from './data/accounts';
 import type { SeedAccount } from './data/types';
-import { EMULATOR_FIREBASE_OPTIONS } from '../emulators';
 
 const { projectId } = EMULATOR_FIREBASE_OPTIONS;
 
-/** Throws when variableName is unset, because firebase-admin would then address a real project. */
-function getEmulatorProjectUrl(variableName: string): string {
-  const host = process.env[variableName];
-  if (!host) {
-    throw new Error(`${variableName} is not set; the seed runs only against the emulators`);
-  }
-  return `http://${host}/emulator/v1/projects/${projectId}`;
-}
-
-async function deleteResource(url: string): Promise<void> {
+async function clearEmulator(host: string, resourcePath: string): Promise<void> {
+  const url = `http://${host}/emulator/v1/projects/${projectId}/${resourcePath}`;
   const response = await fetch(url, { method: 'DELETE' });
   if (!response.ok) {
     throw new Error(`DELETE ${url} returned status ${response.status}`);
@@ -43,13 +35,19 @@ async function writeDocuments(firestore: Firestore, documents: SeedDocument[]): 
 
 /** Replaces every account and document in the emulators, and returns the document count. */
 export async function seedEmulators(photoBaseUrl: string): Promise<number> {
-  const firestoreUrl = getEmulatorProjectUrl('FIRESTORE_EMULATOR_HOST');
-  const authUrl = getEmulatorProjectUrl('FIREBASE_AUTH_EMULATOR_HOST');
+  const authHost = process.env.FIREBASE_AUTH_EMULATOR_HOST;
+  const firestoreHost = process.env.FIRESTORE_EMULATOR_HOST;
+  // Without these variables, firebase-admin would address a real project.
+  if (!authHost || !firestoreHost) {
+    throw new Error(
+      'FIREBASE_AUTH_EMULATOR_HOST and FIRESTORE_EMULATOR_HOST must be set; the seed runs only against the emulators',
+    );
+  }
   // Built first, so that invalid seed data fails before anything is deleted.
   const documents = buildDocuments({ now: new Date(), photoBaseUrl });
 
-  await deleteResource(`${authUrl}/accounts`);
-  await deleteResource(`${firestoreUrl}/databases/(default)/documents`);
+  await clearEmulator(authHost, 'accounts');
+  await clearEmulator(firestoreHost, 'databases/(default)/documents');
 
   // Stops firebase-admin from probing for a Google Cloud metadata server.
   process.env.METADATA_SERVER_DETECTION = 'none';
