@@ -1,45 +1,46 @@
 import { deviceTokenSchema, type DeviceToken, type PushPayload } from '@bramble/core';
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { collections, firestore, readPages } from '../shared/firestore';
 
-const MEMBERS_PER_PAGE = 300;
-/** Firestore's limit for an `in` filter. */
-const MAX_IN_FILTER_VALUES = 30;
+const TOKENS_PER_PAGE = 500;
+/** Firestore's limit on the values of an `in` filter. */
+const FOLLOWERS_PER_PAGE = 30;
 
-/** The query returns one document per recipient: a profile or a followedEvents document. */
-function getRecipientsQuery({ type, itemId }: PushPayload): Query {
+function parseDeviceToken(document: QueryDocumentSnapshot): DeviceToken {
+  return deviceTokenSchema.parse(document.data());
+}
+
+/** Pages through tokens rather than profiles, so members without a device cost no read. */
+async function* readSubscriberTokens(
+  toggle: 'notifyNewBars' | 'notifyNewEvents',
+): AsyncGenerator<DeviceToken[]> {
+  for await (const page of readPages(collections.deviceTokens, TOKENS_PER_PAGE)) {
+    const deviceTokens = page.map(parseDeviceToken);
+    const profileRefs = deviceTokens.map(({ userId }) => collections.users.doc(userId));
+    const profiles = await firestore.getAll(...profileRefs, { fieldMask: [toggle] });
+    yield deviceTokens.filter((_deviceToken, index) => profiles[index]?.get(toggle) === true);
+  }
+}
+
+async function* readFollowerTokens(eventId: string): AsyncGenerator<DeviceToken[]> {
+  const follows = firestore.collectionGroup('followedEvents').where('eventId', '==', eventId);
+  for await (const page of readPages(follows.select(), FOLLOWERS_PER_PAGE)) {
+    const userIds = page.map(({ ref }) => ref.parent.parent?.id);
+    const deviceTokens = await collections.deviceTokens.where('userId', 'in', userIds).get();
+    yield deviceTokens.docs.map(parseDeviceToken);
+  }
+}
+
+/** Yields the device tokens that must receive payload, one page at a time. */
+export function readRecipientTokens({ type, itemId }: PushPayload): AsyncGenerator<DeviceToken[]> {
   switch (type) {
     case 'newBar':
-      return collections.users.where('notifyNewBars', '==', true);
+      return readSubscriberTokens('notifyNewBars');
     case 'newEvent':
-      return collections.users.where('notifyNewEvents', '==', true);
+      return readSubscriberTokens('notifyNewEvents');
     case 'eventChanged':
     case 'eventCancelled':
-      return firestore.collectionGroup('followedEvents').where('eventId', '==', itemId);
-  }
-}
-
-/** Returns the userId of a profile, or of the profile whose subcollection holds the document. */
-function getOwnerId({ ref }: QueryDocumentSnapshot): string {
-  return ref.parent.parent?.id ?? ref.id;
-}
-
-async function getDeviceTokens(userIds: string[]): Promise<DeviceToken[]> {
-  const queries: Query[] = [];
-  for (let index = 0; index < userIds.length; index += MAX_IN_FILTER_VALUES) {
-    const filterValues = userIds.slice(index, index + MAX_IN_FILTER_VALUES);
-    queries.push(collections.deviceTokens.where('userId', 'in', filterValues));
-  }
-  const results = await Promise.all(queries.map((query) => query.get()));
-  return results
-    .flatMap(({ docs }) => docs)
-    .map((document) => deviceTokenSchema.parse(document.data()));
-}
-
-/** Yields the device tokens that must receive payload, one page of members at a time. */
-export async function* readRecipientTokens(payload: PushPayload): AsyncGenerator<DeviceToken[]> {
-  for await (const page of readPages(getRecipientsQuery(payload).select(), MEMBERS_PER_PAGE)) {
-    yield await getDeviceTokens(page.map(getOwnerId));
+      return readFollowerTokens(itemId);
   }
 }
