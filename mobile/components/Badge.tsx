@@ -1,0 +1,42 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { createThemedStyles, fontScaleLimits, radii, spacing, type ColorName } from '../lib/theme';
+
+interface BadgeProps {
+  label: string;
+  color?: ColorName;
+  icon?: LucideIcon;
+}
+
+export function Badge({ label, color = 'accent', icon }: BadgeProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.badge}>
+      {icon && <Icon icon={icon} size="xs" color={color} />}
+      <AppText
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceVariant,
+  },
+}));

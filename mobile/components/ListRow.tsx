@@ -1,0 +1,82 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+import { joinLabels } from '../lib/i18n';
+import { spacing } from '../lib/theme';
+
+interface ListRowProps {
+  title: string;
+  icon?: LucideIcon;
+  /** Shown in place of icon, such as a photo or an avatar. */
+  leading?: ReactNode;
+  subtitle?: string;
+  /** The current setting, shown at the end of the row. */
+  value?: string;
+  /** Defaults to a chevron when the row has onPress. Pass null for nothing. */
+  trailing?: ReactNode;
+  isSelected?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  icon,
+  leading,
+  subtitle,
+  value,
+  isSelected,
+  onPress,
+  trailing = onPress && <Icon icon={ChevronRight} color="textSecondary" />,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} /> : leading}
+      <View style={listRowStyles.text}>
+        <AppText>{title}</AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {Boolean(value) && (
+        <AppText color="textSecondary" align="right" style={listRowStyles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+    </>
+  );
+  if (!onPress) {
+    return <View style={listRowStyles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      accessibilityLabel={joinLabels([title, subtitle, value])}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={listRowStyles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+export const listRowStyles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '50%' },
+});

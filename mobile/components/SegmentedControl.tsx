@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+import { createThemedStyles, fontScaleLimits, radii, sizes, spacing } from '../lib/theme';
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  /** "tab" switches the content below; "radio" sets a value. */
+  role: 'tab' | 'radio';
+  options: { value: Value; label: string; accessibilityLabel?: string }[];
+  selectedValue: Value;
+  onChange: (value: Value) => void;
+  /** "content" sizes each segment by its label, for labels of very different lengths. */
+  segmentWidth?: 'equal' | 'content';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  accessibilityLabel,
+  role,
+  options,
+  selectedValue,
+  onChange,
+  segmentWidth = 'equal',
+  style,
+}: SegmentedControlProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={accessibilityLabel}
+      style={[styles.track, style]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === selectedValue;
+        return (
+          <Touchable
+            key={option.value}
+            role={role}
+            accessibilityLabel={option.accessibilityLabel ?? option.label}
+            aria-selected={role === 'tab' ? isSelected : undefined}
+            aria-checked={role === 'radio' ? isSelected : undefined}
+            onPress={() => onChange(option.value)}
+            style={[styles.touchTarget, styles[segmentWidth]]}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <AppText
+                variant="captionBold"
+                color={isSelected ? 'onPrimary' : 'textSecondary'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={fontScaleLimits.compact}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.surfaceVariant,
+  },
+  touchTarget: {
+    height: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
+  equal: { flex: 1 },
+  content: { flexGrow: 1, flexShrink: 1 },
+  segment: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.tile,
+  },
+  selectedSegment: { backgroundColor: colors.primary },
+}));

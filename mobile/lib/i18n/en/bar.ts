@@ -1,0 +1,31 @@
+export const bar = {
+  save: 'Save %{name}',
+  unsave: 'Unsave %{name}',
+  directions: 'Directions',
+  writeReview: 'Write review',
+  signatureDrink: 'Order the %{name}',
+  walk: '%{minutes} min walk',
+  walkFromPostcode: '%{minutes} min walk from %{outcode}',
+  noRatings: 'No ratings',
+  rating: {
+    one: 'Rated %{average} from 1 rating',
+    other: 'Rated %{average} from %{count} ratings',
+  },
+  priceLevel: 'Price level %{priceLevel} of 4',
+  status: {
+    open: 'Open',
+    closingSoon: 'Closes soon',
+    closed: 'Closed',
+    unlisted: 'Hours not listed',
+    allDay: '24 hours',
+    until: 'until %{time}',
+    opensToday: 'opens %{time}',
+    opensLater: 'opens %{weekday} %{time}',
+  },
+  openingHours: 'Opening hours',
+  missing: {
+    title: 'No longer listed',
+    message: 'This bar has left the guide, but there are plenty more to try.',
+    action: 'Explore the map',
+  },
+};

@@ -1,0 +1,36 @@
+export const common = {
+  appName: 'Bramble',
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  done: 'Done',
+  loading: 'Loading',
+  offline: 'Offline',
+  openSettings: 'Open Settings',
+  optional: 'Optional',
+  page: 'Page %{page} of %{pageCount}',
+  pending: 'Pending',
+  retry: 'Retry',
+  share: 'Share',
+  signIn: 'Sign in',
+  tabs: { map: 'Map', calendar: 'Calendar', guide: 'My Guide', profile: 'Profile' },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you’ve entered here won’t be saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  offlineState: {
+    title: 'You’re offline',
+    message: 'We’ll load this as soon as you have a signal again.',
+  },
+  errorState: {
+    title: 'That didn’t load',
+    message: 'Something went wrong at our end. Give it another go.',
+  },
+  crash: {
+    title: 'We’ve spilt something',
+    message: 'Bramble hit a problem. Everything you saved is safe.',
+  },
+};

@@ -1,0 +1,70 @@
+import type { ErrorReason, IssueKey } from '@bramble/core';
+
+export const errors = {
+  unknown: 'Something went wrong. Please try again.',
+  network: 'We couldn’t reach Bramble. Check your connection and try again.',
+  signInOffline: 'Sign-in is not available offline',
+  invalidCredential: 'That email and password don’t match.',
+  emailInUse: 'That email already has an account. Try signing in.',
+  invalidEmail: 'That doesn’t look like an email address.',
+  weakPassword: 'Choose a longer password.',
+  tooManyRequests: 'Too many attempts. Wait a few minutes and try again.',
+  accountDisabled: 'This account has been disabled.',
+  notAllowed: 'Your account isn’t able to do that.',
+  storageFull: {
+    title: 'We couldn’t store that on your phone',
+    message: 'It may be out of space. Keep Bramble open until the change has been sent.',
+  },
+  /** The sentence for each `details.reason` that the server sends. */
+  reasons: {
+    signInRequired: 'Please sign in again.',
+    profileRequired: 'Your account is no longer available.',
+    editorRequired: 'Only editors can do that.',
+    invalidField: 'Some of those details aren’t valid.',
+    barNotFound: 'That bar is no longer listed.',
+    barNotPublished: 'That bar isn’t listed at the moment.',
+    eventNotFound: 'That event is no longer listed.',
+    eventNotPublished: 'That event isn’t published.',
+    eventEnded: 'That event has already ended.',
+    venueRequired: 'A published event needs a venue.',
+    neighbourhoodNotFound: 'That neighbourhood no longer exists.',
+    neighbourhoodNotPublished: 'Publish the bar’s neighbourhood first.',
+    neighbourhoodHasBars: 'Move or archive this neighbourhood’s bars first.',
+    reviewNotFound: 'That review has been removed.',
+    ownReview: 'You can’t report your own review.',
+    revisionConflict: 'Another editor has changed this since you opened it.',
+  } satisfies Record<ErrorReason, string>,
+  /** The toast title for each type of queued action that the server rejects. */
+  rejectedActions: {
+    saveBar: 'We couldn’t save that bar',
+    unsaveBar: 'We couldn’t remove that bar',
+    followEvent: 'We couldn’t follow that event',
+    unfollowEvent: 'We couldn’t unfollow that event',
+    saveReview: 'Your review wasn’t posted, but we’ve kept the draft',
+    deleteReview: 'We couldn’t delete your review',
+    blockUser: 'We couldn’t block that member',
+    unblockUser: 'We couldn’t unblock that member',
+    updatePreference: 'We couldn’t change that setting',
+  },
+};
+
+export const validation = {
+  required: 'This can’t be empty.',
+  invalid: 'That doesn’t look right.',
+  number: 'Enter a number.',
+  email: 'Enter an email address, like you@example.com.',
+  tooShort: 'Use at least %{limit} characters.',
+  tooLong: 'Use at most %{limit} characters.',
+  tooMany: 'Add at most %{limit}.',
+  issues: {
+    invalidId: 'Choose one from the list.',
+    invalidUrl: 'Enter a link that starts with https:// or http://.',
+    invalidPostcode: 'Enter a full UK postcode, like W1D 4HS.',
+    invalidTime: 'Enter a 24-hour time, like 18:30.',
+    invalidAvatar: 'Choose another photo.',
+    outsideLondon: 'That’s outside Greater London.',
+    invertedBounds: 'This corner must be north and east of the other.',
+    endNotAfterStart: 'The end must be after the start.',
+    futureDate: 'Choose today or an earlier date.',
+  } satisfies Record<IssueKey, string>,
+};
