@@ -1,0 +1,84 @@
+import { openMemberSession, type MemberSession, type ProfileHandlers } from './memberSession';
+import { getCurrentUserId, subscribeToAuth } from '../../api/auth';
+import { createSerialRunner } from '../../async/serialRunner';
+import { runDetached } from '../../logging';
+import type { Unsubscribe } from '../../services';
+import type { AppContext } from '../../stores';
+
+export interface SessionManager {
+  /** Opens the session of the member who was signed in last, from storage alone. */
+  restoreSession: () => Promise<void>;
+  /** Keeps the session equal to Firebase Auth's user until it is unsubscribed. */
+  followAuth: () => Unsubscribe;
+  /** Resolves once the session belongs to Firebase Auth's current user. */
+  syncWithAuth: () => Promise<void>;
+  /** Connects or disconnects the session to match the connection store. */
+  updateConnection: () => void;
+  /** Throws for a guest. */
+  requireSession: () => MemberSession;
+}
+
+export function createSessionManager(
+  context: AppContext,
+  handlers: ProfileHandlers,
+): SessionManager {
+  const { services, stores } = context;
+  let session: MemberSession | null = null;
+  let isFollowingAuth = false;
+
+  function updateConnection(): void {
+    // Before Auth is restored, the listeners would be refused as a guest's.
+    if (
+      isFollowingAuth &&
+      stores.startup.getState().isAuthRestored &&
+      stores.connection.getState().isConnected
+    ) {
+      session?.connect();
+    } else {
+      session?.disconnect();
+    }
+  }
+
+  async function openSession(userId: string | null): Promise<void> {
+    session = userId === null ? null : await openMemberSession(context, userId, handlers);
+  }
+
+  const syncWithAuth = createSerialRunner(async () => {
+    const userId = getCurrentUserId(services.firebase);
+    const hasUserChanged = userId !== (session?.repository.userId ?? null);
+    if (hasUserChanged) {
+      session?.close();
+      await session?.repository.clearCache();
+      stores.settings.setState({ lastUserId: userId });
+      await openSession(userId);
+    }
+    if (hasUserChanged || !stores.startup.getState().isAuthRestored) {
+      stores.startup.setState({ isAuthRestored: true });
+      updateConnection();
+    }
+  });
+
+  return {
+    restoreSession: () => openSession(stores.settings.getState().lastUserId),
+    followAuth() {
+      isFollowingAuth = true;
+      const unsubscribe = subscribeToAuth(services.firebase, () =>
+        runDetached('Session change', syncWithAuth()),
+      );
+      return () => {
+        isFollowingAuth = false;
+        unsubscribe();
+        session?.close();
+        stores.startup.setState({ isAuthRestored: false });
+      };
+    },
+    syncWithAuth,
+    updateConnection,
+    requireSession() {
+      if (session === null) {
+        throw new Error('requireSession was called for a guest');
+      }
+      return session;
+    },
+  };
+}
