@@ -1,0 +1,11 @@
+import { createThemedStyles, radii, spacing } from '../../lib/theme';
+
+export const useMapCardStyles = createThemedStyles(({ floatingShadow }) => ({
+  card: {
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.sheet,
+    boxShadow: floatingShadow,
+  },
+}));

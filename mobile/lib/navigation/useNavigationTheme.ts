@@ -1,0 +1,22 @@
+import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useTheme } from '../theme';
+
+export function useNavigationTheme(): Theme {
+  const { isDark, colors } = useTheme();
+  return useMemo(
+    () => ({
+      ...(isDark ? DarkTheme : DefaultTheme),
+      colors: {
+        primary: colors.accent,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.text,
+        border: colors.border,
+        notification: colors.error,
+      },
+    }),
+    [isDark, colors],
+  );
+}
