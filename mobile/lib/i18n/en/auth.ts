@@ -1,1 +1,44 @@
-export const auth = {};
+export const auth = {
+  modes: 'Sign in or register',
+  signIn: {
+    tab: 'Sign in',
+    title: 'Welcome back',
+    submit: 'Sign in',
+    subtitles: {
+      default: 'Sign in to save bars, follow events and write reviews.',
+      saveBar: 'Sign in to save %{name}.',
+      followEvent: 'Sign in to follow %{name}.',
+      writeReview: 'Sign in to review %{name}.',
+    },
+  },
+  register: {
+    tab: 'Register',
+    title: 'Pull up a stool',
+    submit: 'Create account',
+    subtitles: {
+      default: 'Join to save bars, follow events and write reviews.',
+      saveBar: 'Join to save %{name}.',
+      followEvent: 'Join to follow %{name}.',
+      writeReview: 'Join to review %{name}.',
+    },
+  },
+  displayName: 'Display name',
+  displayNameHint: 'Shown beside your reviews.',
+  email: 'Email',
+  emailPlaceholder: 'you@example.com',
+  password: 'Password',
+  passwordHint: 'At least %{limit} characters.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  forgotPassword: 'Forgot password?',
+  or: 'or',
+  continueWithGoogle: 'Continue with Google',
+  reset: {
+    title: 'Reset password',
+    subtitle: 'We’ll email you a link to choose a new one.',
+    submit: 'Send reset link',
+    sentTitle: 'Check your inbox',
+    sentMessage: 'If %{email} has an account, a link is on its way. It may land in junk mail.',
+    backToSignIn: 'Back to sign in',
+  },
+};

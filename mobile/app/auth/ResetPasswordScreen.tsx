@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { AuthLayout } from './AuthLayout';
+import { resetPasswordSchema } from './authSchemas';
+import { EMAIL_FIELD_PROPS } from './fieldProps';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormTextField';
+import { useAsyncAction } from '../../lib/hooks/useAsyncAction';
+import { useRuntime } from '../../lib/hooks/useRuntime';
+import { translate } from '../../lib/i18n';
+import { getValidationMessage } from '../../lib/i18n/validationMessages';
+import type { StackScreenProps } from '../../lib/navigation/routes';
+
+export function ResetPasswordScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ResetPassword'>): ReactNode {
+  const { account } = useRuntime();
+  const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(resetPasswordSchema, { error: getValidationMessage }),
+    defaultValues: { email: route.params.email },
+  });
+  const submission = useAsyncAction(
+    handleSubmit(async ({ email }) => {
+      await account.resetPassword(email);
+      setRecipientEmail(email);
+    }),
+  );
+
+  return (
+    <AuthLayout
+      title={translate('auth.reset.title')}
+      subtitle={translate('auth.reset.subtitle')}
+      dismissal="back"
+    >
+      {recipientEmail === null ? (
+        <>
+          <FormTextField
+            {...EMAIL_FIELD_PROPS}
+            control={control}
+            name="email"
+            enterKeyHint="send"
+            onSubmitEditing={() => submission.run()}
+          />
+          <Button
+            label={translate('auth.reset.submit')}
+            isBusy={submission.isRunning}
+            onPress={submission.run}
+          />
+        </>
+      ) : (
+        <>
+          <Banner
+            icon={MailCheck}
+            iconColor="success"
+            title={translate('auth.reset.sentTitle')}
+            message={translate('auth.reset.sentMessage', { email: recipientEmail })}
+          />
+          <Button
+            label={translate('auth.reset.backToSignIn')}
+            onPress={() => navigation.goBack()}
+          />
+        </>
+      )}
+    </AuthLayout>
+  );
+}
