@@ -1,0 +1,69 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DistanceUnitSetting } from './DistanceUnitSetting';
+import { NotificationSettings } from './NotificationSettings';
+import { PendingOverlay } from './PendingOverlay';
+import { ProfileSummary, SUMMARY_AVATAR_SIZE_PT } from './ProfileSummary';
+import { Banner } from '../../components/Banner';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { useIsOffline } from '../../lib/hooks/useDevice';
+import { useProfile, useUpdatePreference } from '../../lib/hooks/useMember';
+import { useRefresh } from '../../lib/hooks/useRefresh';
+import { translate } from '../../lib/i18n';
+import { radii, spacing } from '../../lib/theme';
+
+/** The state of a member whose profile has not reached this phone yet. */
+function UncachedState(): ReactNode {
+  const isOffline = useIsOffline();
+  const { isRefreshing, refresh } = useRefresh();
+  if (isOffline && !isRefreshing) {
+    return (
+      <Banner
+        icon={WifiOff}
+        iconColor="warning"
+        title={translate('common.offlineState.title')}
+        message={translate('common.offlineState.message')}
+        action={{ label: translate('common.retry'), onPress: refresh }}
+      />
+    );
+  }
+  return (
+    <Skeleton style={styles.skeleton}>
+      <View style={styles.skeletonSummary}>
+        <SkeletonBlock
+          width={SUMMARY_AVATAR_SIZE_PT}
+          height={SUMMARY_AVATAR_SIZE_PT}
+          radius={radii.full}
+        />
+        <SkeletonBlock width="45%" height={18} />
+      </View>
+      <SkeletonBlock height={66} radius={radii.card} />
+      <SkeletonBlock width="30%" height={12} />
+      <SkeletonBlock height={230} radius={radii.card} />
+    </Skeleton>
+  );
+}
+
+export function MemberSettings(): ReactNode {
+  const profile = useProfile();
+  const updatePreference = useUpdatePreference();
+  if (profile === null) {
+    return <UncachedState />;
+  }
+  return (
+    <>
+      <ProfileSummary profile={profile} />
+      <PendingOverlay fields={['distanceUnit']}>
+        <DistanceUnitSetting onChange={(unit) => updatePreference('distanceUnit', unit)} />
+      </PendingOverlay>
+      <NotificationSettings preferences={profile} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.lg },
+  skeletonSummary: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+});
