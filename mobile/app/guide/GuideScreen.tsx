@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MyEvents } from './MyEvents';
+import { SavedBars } from './SavedBars';
+import { SavedBarsSkeleton } from './SavedBarsSkeleton';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadFailure } from '../../components/LoadFailure';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SkeletonRows } from '../../components/Skeleton';
+import { TabHeader } from '../../components/TabHeader';
+import { useIsOffline } from '../../lib/hooks/useDevice';
+import { useProfile, useUserId } from '../../lib/hooks/useMember';
+import { useRefresh } from '../../lib/hooks/useRefresh';
+import { translate } from '../../lib/i18n';
+import { spacing } from '../../lib/theme';
+
+type Segment = 'savedBars' | 'myEvents';
+
+const SEGMENTS: Segment[] = ['savedBars', 'myEvents'];
+
+interface SegmentProps {
+  segment: Segment;
+}
+
+function GuestState({ segment }: SegmentProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      photoSet={segment === 'savedBars' ? 'guide' : 'events'}
+      icon={segment === 'savedBars' ? Bookmark : CalendarDays}
+      title={translate(`guide.guest.${segment}.title`)}
+      message={translate(`guide.guest.${segment}.message`)}
+      action={{ label: translate('common.signIn'), onPress: () => navigation.navigate('SignIn') }}
+    />
+  );
+}
+
+/** The state of a member whose data has not reached this phone yet. */
+function UncachedState({ segment }: SegmentProps): ReactNode {
+  const isOffline = useIsOffline();
+  const { isRefreshing, refresh } = useRefresh();
+  if (isOffline && !isRefreshing) {
+    return <LoadFailure cause="offline" onRetry={refresh} />;
+  }
+  if (segment === 'savedBars') {
+    return <SavedBarsSkeleton />;
+  }
+  return <SkeletonRows rowCount={5} thumbnailSize={76} style={styles.eventsSkeleton} />;
+}
+
+function SegmentContent({ segment }: SegmentProps): ReactNode {
+  const isGuest = useUserId() === null;
+  const hasProfile = useProfile() !== null;
+  if (isGuest) {
+    return <GuestState segment={segment} />;
+  }
+  if (!hasProfile) {
+    return <UncachedState segment={segment} />;
+  }
+  return segment === 'savedBars' ? <SavedBars /> : <MyEvents />;
+}
+
+export function GuideScreen(): ReactNode {
+  const [segment, setSegment] = useState<Segment>('savedBars');
+  return (
+    <Screen header={<TabHeader title={translate('common.tabs.guide')} />} layout="fill">
+      <SegmentedControl
+        role="tab"
+        accessibilityLabel={translate('guide.sections')}
+        options={SEGMENTS.map((value) => ({ value, label: translate(`guide.${value}`) }))}
+        selectedValue={segment}
+        onChange={setSegment}
+        style={styles.segments}
+      />
+      <SegmentContent segment={segment} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { marginHorizontal: spacing.screen, marginTop: spacing.xs, marginBottom: spacing.lg },
+  eventsSkeleton: { flex: 1, paddingHorizontal: spacing.screen },
+});
