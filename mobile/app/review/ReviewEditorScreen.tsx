@@ -1,0 +1,90 @@
+import type { ReviewFields } from '@bramble/core';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { Keyboard, type ScrollView } from 'react-native';
+
+import { RatingField } from './RatingField';
+import { ReviewedBarCard } from './ReviewedBarCard';
+import { ReviewTextField } from './ReviewTextField';
+import { useReviewForm } from './useReviewForm';
+import { VisitDateField } from './VisitDateField';
+import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { useAsyncAction } from '../../lib/hooks/useAsyncAction';
+import { useBar } from '../../lib/hooks/useCatalog';
+import { useIsOffline } from '../../lib/hooks/useDevice';
+import { useEnqueueAction } from '../../lib/hooks/useMember';
+import { translate } from '../../lib/i18n';
+import type { StackScreenProps } from '../../lib/navigation/routes';
+import { showToast } from '../../lib/toast';
+
+export function ReviewEditorScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ReviewEditor'>): ReactNode {
+  const { barId } = route.params;
+  const bar = useBar(barId);
+  const isOffline = useIsOffline();
+  const enqueueAction = useEnqueueAction();
+  const { control, handleSubmit, formState } = useReviewForm(barId);
+  const scrollRef = useRef<ScrollView>(null);
+  const [textFieldOffset, setTextFieldOffset] = useState(0);
+  const [isSaved, setIsSaved] = useState(false);
+
+  // The screen closes after a render, so that DiscardGuard is already disabled.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  // The system reveals only the caret's line, which leaves the rest of the field covered.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollTo({ y: textFieldOffset }),
+    );
+    return () => subscription.remove();
+  }, [textFieldOffset]);
+
+  function saveReview(review: ReviewFields): void {
+    enqueueAction({ type: 'saveReview', review });
+    setIsSaved(true);
+    const message = isOffline ? translate('reviews.form.savedOffline') : undefined;
+    showToast('success', translate('reviews.form.saved'), message);
+  }
+
+  function revealRatingError({ rating }: FieldErrors<ReviewFields>): void {
+    if (rating) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }
+
+  const submit = useAsyncAction(() => handleSubmit(saveReview, revealRatingError)());
+
+  return (
+    <Screen
+      layout="scroll"
+      scrollRef={scrollRef}
+      header={<StackHeader title={translate('reviews.form.title')} dismissal="close" />}
+      footer={
+        <Button
+          label={translate('reviews.form.save')}
+          isBusy={submit.isRunning || isSaved}
+          onPress={submit.run}
+        />
+      }
+    >
+      {/* The form outlives a bar that is archived meanwhile, so that the text is not lost. */}
+      {bar && <ReviewedBarCard bar={bar} />}
+      <RatingField control={control} />
+      <ReviewTextField
+        control={control}
+        onLayout={({ nativeEvent }) => setTextFieldOffset(nativeEvent.layout.y)}
+      />
+      <VisitDateField control={control} />
+      <DiscardGuard hasUnsavedChanges={formState.isDirty && !isSaved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import {
+  getLondonInstant,
+  getLondonTime,
+  MINUTES_PER_HOUR,
+  type ReviewFields,
+} from '@bramble/core';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { formatVisitDate } from '../../components/review/formatVisitDate';
+import { useClock } from '../../lib/hooks/useDevice';
+import { useServices } from '../../lib/hooks/useRuntime';
+import { translate } from '../../lib/i18n';
+
+/** The picker takes instants, and noon is the furthest from both adjacent dates. */
+const NOON_MINUTE_OF_DAY = 12 * MINUTES_PER_HOUR;
+
+interface VisitDateFieldProps {
+  control: Control<ReviewFields>;
+}
+
+export function VisitDateField({ control }: VisitDateFieldProps): ReactNode {
+  const { DateTimePicker } = useServices();
+  const today = useClock().londonTime.date;
+  const { field, fieldState } = useController({ control, name: 'visitDate' });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
+  function selectDate(instant: Date): void {
+    setIsPickerOpen(false);
+    field.onChange(getLondonTime(instant).date);
+  }
+
+  return (
+    <View style={styles.field}>
+      <ListGroup>
+        <ListRow
+          icon={CalendarDays}
+          title={translate('reviews.form.visitDate')}
+          value={formatVisitDate(field.value, today)}
+          onPress={openPicker}
+        />
+      </ListGroup>
+      {fieldState.error && (
+        <AppText role="alert" variant="caption" color="error">
+          {fieldState.error.message}
+        </AppText>
+      )}
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="date"
+          title={translate('reviews.form.visitDatePicker')}
+          value={getLondonInstant(field.value, NOON_MINUTE_OF_DAY)}
+          maximumDate={getLondonInstant(today, NOON_MINUTE_OF_DAY)}
+          onConfirm={selectDate}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+});
