@@ -1,5 +1,5 @@
+import { sortEventsByStart } from './sortEvents';
 import type { CatalogEvent } from '../schemas/event';
-import { compareStrings } from '../text/compareStrings';
 import { addDaysToDate } from '../time/dates';
 import { getLondonTime } from '../time/londonTime';
 import { NIGHT_END_MINUTE } from '../time/timeOfDay';
@@ -24,11 +24,8 @@ export function getEventDays({
 
 /** Returns the events of each London date, ordered by startAt. */
 export function groupEventsByDay(events: readonly CatalogEvent[]): Map<string, CatalogEvent[]> {
-  const sortedEvents = [...events].sort(
-    (a, b) => a.startAt.getTime() - b.startAt.getTime() || compareStrings(a.title, b.title),
-  );
   const eventsByDate = new Map<string, CatalogEvent[]>();
-  for (const event of sortedEvents) {
+  for (const event of sortEventsByStart(events)) {
     for (const date of getEventDays(event)) {
       const dayEvents = eventsByDate.get(date) ?? [];
       dayEvents.push(event);

@@ -18,10 +18,12 @@ export interface PlannedReminder {
   event: CatalogEvent;
 }
 
+export type ReminderPreferences = Pick<Preferences, 'notifyReminders' | 'reminderLead'>;
+
 interface PlanRemindersOptions {
   /** The events that the member follows. */
   events: readonly CatalogEvent[];
-  preferences: Pick<Preferences, 'notifyReminders' | 'reminderLead'>;
+  preferences: ReminderPreferences;
   now: Date;
 }
 
