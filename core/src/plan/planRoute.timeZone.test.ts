@@ -117,6 +117,12 @@ test.each([
   expect(planHourlyRoute(bars, startAt).kind).toBe(expected);
 });
 
+test('planRoute returns no route when only one bar is still published', () => {
+  const bars = [buildBar(), buildBar({ status: 'archived' })];
+
+  expect(planHourlyRoute(bars)).toEqual({ kind: 'tooFewBars' });
+});
+
 test('planRoute rejects more than six bars', () => {
   const bars = Array.from({ length: 7 }, () => buildBar());
 

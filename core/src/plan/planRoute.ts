@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { findHoursConflict, type HoursConflict } from './hoursConflict';
-import { MAX_PLAN_BARS } from './planRequest';
+import { MAX_PLAN_BARS, MIN_PLAN_BARS } from './planRequest';
 import { getDistanceKm, getWalkingMinutes } from '../geo/distance';
 import type { Bar } from '../schemas/bar';
 import { getLondonTime, type LondonTime } from '../time/londonTime';
@@ -26,7 +26,9 @@ export interface PlanConflict {
 }
 
 export type PlanResult =
-  { kind: 'feasible'; stops: PlanStop[] } | ({ kind: 'infeasible' } & PlanConflict);
+  | { kind: 'feasible'; stops: PlanStop[] }
+  | ({ kind: 'infeasible' } & PlanConflict)
+  | { kind: 'tooFewBars' };
 
 interface PlanRouteOptions {
   bars: readonly Bar[];
@@ -107,9 +109,13 @@ export function planRoute(options: PlanRouteOptions): PlanResult {
   if (bars.length > MAX_PLAN_BARS) {
     throw new RangeError(`bars has ${bars.length} items; expected at most ${MAX_PLAN_BARS}`);
   }
+  const publishedBars = bars.filter(({ status }) => status === 'published');
+  if (publishedBars.length < MIN_PLAN_BARS) {
+    return { kind: 'tooFewBars' };
+  }
   const { stops, conflicts } = findBestRoute(
     { stops: [], conflicts: [], distanceKm: 0 },
-    bars.filter(({ status }) => status === 'published'),
+    publishedBars,
     { ...options, londonTimeCache: new Map() },
   );
   const [conflict] = conflicts;
