@@ -1,0 +1,92 @@
+import {
+  compareStrings,
+  getEventPhase,
+  normaliseText,
+  type CatalogCollection,
+  type CatalogEvent,
+} from '@bramble/core';
+
+import { formatEventDate } from './formatEventDate';
+import type { CatalogItems, CatalogLists } from '../../lib/api/catalog';
+import { joinDetails, translate } from '../../lib/i18n';
+
+export type ItemStatus = CatalogItems[CatalogCollection]['status'];
+
+/** What a row shows of a bar, an event or a neighbourhood. */
+export interface ItemSummary {
+  id: string;
+  status: ItemStatus;
+  title: string;
+  subtitle: string;
+  photoUrl: string | null | undefined;
+}
+
+function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
+  return items
+    .map((item) => ({ item, sortKey: normaliseText(item.name) }))
+    .sort((a, b) => compareStrings(a.sortKey, b.sortKey))
+    .map(({ item }) => item);
+}
+
+/** Events that have not ended, soonest first, then past events, latest first. */
+function sortEvents(events: CatalogEvent[], now: Date): CatalogEvent[] {
+  const sortedEvents = [...events].sort((a, b) => a.startAt.getTime() - b.startAt.getTime());
+  return [
+    ...sortedEvents.filter((event) => getEventPhase(event, now) !== 'ended'),
+    ...sortedEvents.filter((event) => getEventPhase(event, now) === 'ended').reverse(),
+  ];
+}
+
+function indexNamesById(items: { id: string; name: string }[]): Map<string | null, string> {
+  return new Map(items.map(({ id, name }) => [id, name]));
+}
+
+export function summariseBars({ bars, neighbourhoods }: CatalogLists): ItemSummary[] {
+  const neighbourhoodNames = indexNamesById(neighbourhoods);
+  return sortByName(bars).map(({ id, status, name, neighbourhoodId, photoUrls }) => ({
+    id,
+    status,
+    title: name,
+    subtitle: neighbourhoodNames.get(neighbourhoodId) ?? '',
+    photoUrl: photoUrls[0],
+  }));
+}
+
+export function summariseEvents({ events, bars }: CatalogLists): ItemSummary[] {
+  const barNames = indexNamesById(bars);
+  return sortEvents(events, new Date()).map((event) => ({
+    id: event.id,
+    status: event.status,
+    title: event.title,
+    subtitle: joinDetails([
+      formatEventDate(event.startAt),
+      barNames.get(event.barId) ?? event.venueText,
+    ]),
+    photoUrl: event.imageUrl,
+  }));
+}
+
+/** A neighbourhood has no photo of its own, so its row shows the cover of one of its bars. */
+export function summariseNeighbourhoods({ neighbourhoods, bars }: CatalogLists): ItemSummary[] {
+  const coverUrls = new Map(
+    bars
+      .filter(({ photoUrls }) => photoUrls.length > 0)
+      .map(({ neighbourhoodId, photoUrls }) => [neighbourhoodId, photoUrls[0]]),
+  );
+  return sortByName(neighbourhoods).map(({ id, status, name, barCount }) => ({
+    id,
+    status,
+    title: name,
+    subtitle: translate('map.barCount', { count: barCount }),
+    photoUrl: coverUrls.get(id),
+  }));
+}
+
+/** Returns the summaries whose title and subtitle together contain every word of searchText. */
+export function searchSummaries(summaries: ItemSummary[], searchText: string): ItemSummary[] {
+  const terms = normaliseText(searchText).split(/\s+/);
+  return summaries.filter(({ title, subtitle }) => {
+    const text = normaliseText(`${title} ${subtitle}`);
+    return terms.every((term) => text.includes(term));
+  });
+}
