@@ -1,6 +1,6 @@
 import { CENTRAL_LONDON, getBoundsOfPoints } from '@bramble/core';
-import type { ReactNode } from 'react';
-import { useFormContext, useFormState } from 'react-hook-form';
+import { useEffect, type ReactNode } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import type { NeighbourhoodFormValues } from './neighbourhoodForm';
@@ -44,10 +44,18 @@ function getInitialCamera({ boundsNE, boundsSW }: NeighbourhoodFormValues): MapC
 }
 
 export function NeighbourhoodControls(): ReactNode {
-  const { control, getValues, setValue } = useFormContext<NeighbourhoodFormValues>();
+  const { control, getValues, setValue, trigger } = useFormContext<NeighbourhoodFormValues>();
+  const { isSubmitted } = useFormState({ control });
+  const corners = useWatch({ control, name: ['boundsNE', 'boundsSW'] });
+
+  // An edit revalidates only its own field, but the error of boundsNE depends on all four.
+  useEffect(() => {
+    if (isSubmitted) {
+      void trigger('boundsNE');
+    }
+  }, [corners, isSubmitted, trigger]);
 
   function setBounds({ boundsNE, boundsSW }: MapViewport): void {
-    // boundsNE is set last, because its validation compares it with boundsSW.
     setValue('boundsSW', formatMapLatLng(boundsSW), USER_EDIT);
     setValue('boundsNE', formatMapLatLng(boundsNE), USER_EDIT);
   }
