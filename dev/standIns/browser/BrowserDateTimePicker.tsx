@@ -5,6 +5,10 @@ import { PickerSheet } from '../../../mobile/lib/device/PickerSheet';
 import type { DateTimePickerProps } from '../../../mobile/lib/services';
 import { fonts, radii, spacing, useTheme } from '../../../mobile/lib/theme';
 
+// Without limits, a partly typed year such as 0002 is a valid value.
+const EARLIEST_DATE = '1900-01-01';
+const LATEST_DATE = '2999-12-31';
+
 /** Stands in for the native pickers with the browser's date or time input, read as London time. */
 export function BrowserDateTimePicker(props: DateTimePickerProps): ReactElement {
   const { mode, title, value, minimumDate, maximumDate, onConfirm, onCancel } = props;
@@ -37,8 +41,8 @@ export function BrowserDateTimePicker(props: DateTimePickerProps): ReactElement 
         aria-label={title}
         defaultValue={mode === 'date' ? date : formatLondonTime(value)}
         // A time input ignores limits that are dates.
-        min={minimumDate && getLondonTime(minimumDate).date}
-        max={maximumDate && getLondonTime(maximumDate).date}
+        min={minimumDate ? getLondonTime(minimumDate).date : EARLIEST_DATE}
+        max={maximumDate ? getLondonTime(maximumDate).date : LATEST_DATE}
         onChange={handleChange}
         style={{
           padding: spacing.lg,
