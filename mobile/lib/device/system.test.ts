@@ -13,6 +13,17 @@ test('openDirections opens the maps URL of the platform with the name encoded', 
   );
 });
 
+test('openDirections requests transit where the URL supports it', async () => {
+  await phoneSystem.openDirections({ lat: 51.5, lng: -0.1, name: 'Bar' }, 'transit');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    Platform.select({
+      ios: 'https://maps.apple.com/?daddr=51.5,-0.1&dirflg=r&q=Bar',
+      android: 'geo:0,0?q=51.5,-0.1(Bar)',
+    }),
+  );
+});
+
 test('openDirections rejects when no app handles the URL', async () => {
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No Activity found'));
 

@@ -1,13 +1,19 @@
 import type { LatLng } from '@bramble/core';
 import { Linking, Platform, Share } from 'react-native';
 
-import type { SystemService } from '../services';
+import type { SystemService, TravelMode } from '../services';
 
-function buildDirectionsUrl({ lat, lng, name }: LatLng & { name: string }): string {
+const APPLE_MAPS_MODE_FLAGS: Record<TravelMode, string> = { walking: 'w', transit: 'r' };
+
+/** A geo: URL has no travelMode, but opens in whichever maps app the user prefers. */
+function buildDirectionsUrl(
+  { lat, lng, name }: LatLng & { name: string },
+  travelMode: TravelMode,
+): string {
   // encodeURIComponent keeps parentheses, which delimit the label of a geo: URL.
   const label = encodeURIComponent(name).replaceAll('(', '%28').replaceAll(')', '%29');
   return Platform.OS === 'ios'
-    ? `https://maps.apple.com/?daddr=${lat},${lng}&dirflg=w&q=${label}`
+    ? `https://maps.apple.com/?daddr=${lat},${lng}&dirflg=${APPLE_MAPS_MODE_FLAGS[travelMode]}&q=${label}`
     : `geo:0,0?q=${lat},${lng}(${label})`;
 }
 
@@ -15,8 +21,8 @@ export const phoneSystem: SystemService = {
   shareText: async (text) => {
     await Share.share({ message: text });
   },
-  openDirections: async (destination) => {
-    await Linking.openURL(buildDirectionsUrl(destination));
+  openDirections: async (destination, travelMode = 'walking') => {
+    await Linking.openURL(buildDirectionsUrl(destination, travelMode));
   },
   openSettings: () => Linking.openSettings(),
 };
