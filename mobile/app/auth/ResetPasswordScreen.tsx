@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { AuthLayout } from './AuthLayout';
 import { resetPasswordSchema } from './authSchemas';
 import { EMAIL_FIELD_PROPS } from './fieldProps';
-import { Banner } from '../../components/Banner';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { useAsyncAction } from '../../lib/hooks/useAsyncAction';
@@ -32,41 +31,38 @@ export function ResetPasswordScreen({
     }),
   );
 
+  if (recipientEmail !== null) {
+    return (
+      <AuthLayout
+        title={translate('auth.reset.sentTitle')}
+        subtitle={translate('auth.reset.sentSubtitle')}
+        dismissal="back"
+      >
+        <AppText role="alert">
+          {translate('auth.reset.sentMessage', { email: recipientEmail })}
+        </AppText>
+        <Button label={translate('auth.reset.backToSignIn')} onPress={() => navigation.goBack()} />
+      </AuthLayout>
+    );
+  }
   return (
     <AuthLayout
       title={translate('auth.reset.title')}
       subtitle={translate('auth.reset.subtitle')}
       dismissal="back"
     >
-      {recipientEmail === null ? (
-        <>
-          <FormTextField
-            {...EMAIL_FIELD_PROPS}
-            control={control}
-            name="email"
-            enterKeyHint="send"
-            onSubmitEditing={() => submission.run()}
-          />
-          <Button
-            label={translate('auth.reset.submit')}
-            isBusy={submission.isRunning}
-            onPress={submission.run}
-          />
-        </>
-      ) : (
-        <>
-          <Banner
-            icon={MailCheck}
-            iconColor="success"
-            title={translate('auth.reset.sentTitle')}
-            message={translate('auth.reset.sentMessage', { email: recipientEmail })}
-          />
-          <Button
-            label={translate('auth.reset.backToSignIn')}
-            onPress={() => navigation.goBack()}
-          />
-        </>
-      )}
+      <FormTextField
+        {...EMAIL_FIELD_PROPS}
+        control={control}
+        name="email"
+        enterKeyHint="send"
+        onSubmitEditing={() => submission.run()}
+      />
+      <Button
+        label={translate('auth.reset.submit')}
+        isBusy={submission.isRunning}
+        onPress={submission.run}
+      />
     </AuthLayout>
   );
 }

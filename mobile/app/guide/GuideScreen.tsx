@@ -22,6 +22,7 @@ import { spacing } from '../../lib/theme';
 type Segment = 'savedBars' | 'myEvents';
 
 const SEGMENTS: Segment[] = ['savedBars', 'myEvents'];
+const SKELETON_THUMBNAIL_SIZE_PT = 76;
 
 interface SegmentProps {
   segment: Segment;
@@ -50,7 +51,13 @@ function UncachedState({ segment }: SegmentProps): ReactNode {
   if (segment === 'savedBars') {
     return <SavedBarsSkeleton />;
   }
-  return <SkeletonRows rowCount={5} thumbnailSize={76} style={styles.eventsSkeleton} />;
+  return (
+    <SkeletonRows
+      rowCount={5}
+      thumbnailSize={SKELETON_THUMBNAIL_SIZE_PT}
+      style={styles.eventsSkeleton}
+    />
+  );
 }
 
 function SegmentContent({ segment }: SegmentProps): ReactNode {

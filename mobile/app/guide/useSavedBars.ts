@@ -1,17 +1,11 @@
 import type { Bar } from '@bramble/core';
-import { useMemo } from 'react';
 
+import { usePublishedBars } from '../../lib/hooks/useNightPlan';
 import { useAppStore } from '../../lib/hooks/useRuntime';
 
 /** The member's saved bars that are published, most recently saved first. */
 export function useSavedBars(): Bar[] {
   const savedBars = useAppStore('member', ({ data }) => data.savedBars);
-  const barsById = useAppStore('catalog', ({ bars }) => bars);
-  return useMemo(
-    () =>
-      [...savedBars]
-        .sort((a, b) => b.savedAt.getTime() - a.savedAt.getTime())
-        .flatMap(({ barId }) => barsById.get(barId) ?? []),
-    [savedBars, barsById],
-  );
+  const newestFirst = [...savedBars].sort((a, b) => b.savedAt.getTime() - a.savedAt.getTime());
+  return usePublishedBars(newestFirst.map(({ barId }) => barId));
 }

@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { TextButton } from '../../components/TextButton';
 import { useIsEditor, useProfile, useUserId } from '../../lib/hooks/useMember';
 import { translate } from '../../lib/i18n';
+import { spacing } from '../../lib/theme';
 
 export function AccountMenu(): ReactNode {
   const navigation = useNavigation();
@@ -54,5 +55,5 @@ export function AccountMenu(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  deleteAccount: { alignSelf: 'center' },
+  deleteAccount: { alignSelf: 'center', marginTop: -spacing.sm },
 });

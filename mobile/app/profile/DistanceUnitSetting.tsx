@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useDistanceUnit } from '../../lib/hooks/useMember';
 import { translate } from '../../lib/i18n';
+import { spacing } from '../../lib/theme';
 
 const UNIT_OPTIONS = distanceUnitSchema.options.map((unit) => ({
   value: unit,
@@ -43,5 +44,5 @@ export function DistanceUnitSetting({ onChange }: DistanceUnitSettingProps): Rea
 }
 
 const styles = StyleSheet.create({
-  control: { width: 116 },
+  control: { width: 116, marginVertical: -spacing.xs },
 });

@@ -11,7 +11,7 @@ import { OptionRow } from '../../components/OptionRow';
 import { Sheet } from '../../components/Sheet';
 import { Thumbnail } from '../../components/Thumbnail';
 import { useNeighbourhood } from '../../lib/hooks/useCatalog';
-import { translate } from '../../lib/i18n';
+import { joinLabels, translate } from '../../lib/i18n';
 import { spacing } from '../../lib/theme';
 import { useNeighbourhoodOptions } from '../map/useNeighbourhoodOptions';
 
@@ -45,7 +45,7 @@ export function HomeNeighbourhoodField({
   neighbourhoodId,
   onChange,
 }: HomeNeighbourhoodProps): ReactNode {
-  const neighbourhood = useNeighbourhood(neighbourhoodId);
+  const selectedName = useNeighbourhood(neighbourhoodId)?.name ?? translate('profile.edit.noHome');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = translate('profile.edit.home');
 
@@ -64,7 +64,8 @@ export function HomeNeighbourhoodField({
       <Card>
         <ListRow
           icon={House}
-          title={neighbourhood?.name ?? translate('profile.edit.noHome')}
+          title={selectedName}
+          accessibilityLabel={joinLabels([label, selectedName])}
           onPress={openSheet}
         />
       </Card>

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useHasPendingPreference } from './useHasPendingPreference';
 import { PendingMark } from '../../components/PendingMark';
-import { spacing } from '../../lib/theme';
 
 interface PendingOverlayProps {
   fields: (keyof Preferences)[];
@@ -28,5 +27,5 @@ export function PendingOverlay({ fields, children }: PendingOverlayProps): React
 
 const styles = StyleSheet.create({
   // Outside the layout flow, so that a control does not move while it is being used.
-  mark: { position: 'absolute', top: -14, right: spacing.md, pointerEvents: 'none' },
+  mark: { position: 'absolute', top: -10, alignSelf: 'center', pointerEvents: 'none' },
 });

@@ -38,7 +38,9 @@ export const auth = {
     subtitle: 'We’ll email you a link to choose a new one.',
     submit: 'Send reset link',
     sentTitle: 'Check your inbox',
-    sentMessage: 'If %{email} has an account, a link is on its way. It may land in junk mail.',
+    sentSubtitle: 'Follow the link to choose a new password.',
+    sentMessage:
+      'If %{email} has an account, a link is on its way. Can’t see it? Try your junk folder.',
     backToSignIn: 'Back to sign in',
   },
 };

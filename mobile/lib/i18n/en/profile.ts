@@ -81,7 +81,7 @@ export const profile = {
   deletion: {
     title: 'Delete account',
     heading: 'This can’t be undone',
-    introduction: 'Deleting your account removes all of this for good.',
+    introduction: 'We’ll remove all of this for good.',
     profile: {
       title: 'Your profile and sign-in',
       detail: 'Name, photo, email and settings',
@@ -104,7 +104,7 @@ export const profile = {
     },
     offline: {
       title: 'You need a connection',
-      message: 'An account can’t be deleted while you’re offline.',
+      message: 'We can’t delete an account offline.',
     },
     submit: 'Delete my account',
     confirmation: {
