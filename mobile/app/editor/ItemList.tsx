@@ -15,7 +15,7 @@ interface ItemRowProps {
   onPress: () => void;
 }
 
-export function ItemRow({ summary, onPress }: ItemRowProps): ReactNode {
+function ItemRow({ summary, onPress }: ItemRowProps): ReactNode {
   const { status, title, subtitle, photoUrl } = summary;
   return (
     <ListRow

@@ -1,9 +1,8 @@
-import { getDateParts, getLondonTime } from '@bramble/core';
+import { getLondonTime } from '@bramble/core';
 
-import { formatDate } from '../../lib/i18n/dates';
+import { formatVisitDate } from '../../components/review/formatVisitDate';
 
-/** Returns "Fri 15 Jan 2027". The console lists events of every year, so it includes the year. */
+/** Returns the London date of instant as "Fri 15 Jan", with the year unless it is the current one. */
 export function formatEventDate(instant: Date): string {
-  const { date } = getLondonTime(instant);
-  return `${formatDate(date, 'short')} ${getDateParts(date).year}`;
+  return formatVisitDate(getLondonTime(instant).date, getLondonTime(new Date()).date);
 }

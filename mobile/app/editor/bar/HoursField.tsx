@@ -42,7 +42,7 @@ export function HoursField(): ReactNode {
               <ListRow
                 title={formatWeekday(weekday, 'long')}
                 value={formatDayHours(field.value, weekday).join('\n')}
-                isSelected={isExpanded}
+                isExpanded={isExpanded}
                 trailing={
                   <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />
                 }

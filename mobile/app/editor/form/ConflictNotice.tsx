@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
+import { TextButton } from '../../../components/TextButton';
 import { translate } from '../../../lib/i18n';
 import { fontScaleLimits } from '../../../lib/theme';
 
@@ -30,14 +30,9 @@ export function ConflictNotice({ onKeepEdits, onDiscardEdits }: ConflictNoticePr
           {translate('editor.form.conflict.message')}
         </AppText>
       </View>
-      <ButtonRow>
-        <Button
-          label={translate('editor.form.conflict.dropEdits')}
-          variant="secondary"
-          onPress={onDiscardEdits}
-        />
-        <Button label={translate('editor.form.conflict.keepEdits')} onPress={onKeepEdits} />
-      </ButtonRow>
+      <TextButton label={translate('editor.form.conflict.discardEdits')} onPress={onDiscardEdits} />
+      {/* A repeated tap on Save lands on this button, so it is the one that loses nothing. */}
+      <Button label={translate('editor.form.conflict.keepEdits')} onPress={onKeepEdits} />
     </>
   );
 }

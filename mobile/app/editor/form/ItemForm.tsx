@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionConfirmation } from './ActionConfirmation';
 import { ConflictNotice } from './ConflictNotice';
+import { ErrorSummary } from './ErrorSummary';
+import { findFirstInvalidField } from './fieldErrors';
 import type { FormDefinition, StoredItem } from './formDefinition';
 import { SubmitButtons } from './SubmitButtons';
 import { UnpublishButtons } from './UnpublishButtons';
@@ -43,7 +45,8 @@ export function ItemForm<Values extends FieldValues, Fields>({
     onConflict: () => setHasConflict(true),
   });
   const { form, rebaseEdits, discardEdits } = versionedForm;
-  const { isDirty } = form.formState;
+  const { isDirty, errors } = form.formState;
+  const invalidField = findFirstInvalidField(errors, definition.fieldDescriptors);
   const status = storedItem?.status ?? 'draft';
 
   function resolveConflict(loadStoredItem: () => void): void {
@@ -57,12 +60,15 @@ export function ItemForm<Values extends FieldValues, Fields>({
       onDiscardEdits={() => resolveConflict(discardEdits)}
     />
   ) : (
-    <SubmitButtons
-      status={status}
-      canSave={isDirty || storedItem === undefined}
-      isBusy={actions.isRunning}
-      onPress={actions.requestAction}
-    />
+    <>
+      {invalidField && <ErrorSummary labelKey={invalidField.labelKey} />}
+      <SubmitButtons
+        status={status}
+        canSave={isDirty || storedItem === undefined}
+        isBusy={actions.isRunning}
+        onPress={actions.requestAction}
+      />
+    </>
   );
 
   return (

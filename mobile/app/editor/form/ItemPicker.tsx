@@ -6,9 +6,10 @@ import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
-import { translate } from '../../../lib/i18n';
+import { Thumbnail } from '../../../components/Thumbnail';
+import { joinDetails, translate } from '../../../lib/i18n';
 import { spacing } from '../../../lib/theme';
-import { ItemList, ItemRow } from '../ItemList';
+import { ItemList } from '../ItemList';
 import { searchSummaries, type ItemSummary } from '../itemSummaries';
 
 interface ItemSearchProps {
@@ -69,7 +70,15 @@ export function ItemPicker({
   return (
     <>
       {selectedSummary ? (
-        <ItemRow summary={selectedSummary} onPress={openSheet} />
+        <ListRow
+          leading={<Thumbnail url={selectedSummary.photoUrl} />}
+          title={selectedSummary.title}
+          subtitle={joinDetails([
+            selectedSummary.subtitle,
+            translate(`editor.status.${selectedSummary.status}`),
+          ])}
+          onPress={openSheet}
+        />
       ) : (
         <ListRow icon={icon} title={title} onPress={openSheet} />
       )}

@@ -1,9 +1,9 @@
 import { saveResponseSchema } from '@bramble/core';
 import { useState } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { FieldErrors, FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { findRejectedField, revealFirstError } from './fieldErrors';
+import { findFirstInvalidField, findRejectedField } from './fieldErrors';
 import type { FormDefinition, ItemAction, ItemActionType, StoredItem } from './formDefinition';
 import type { VersionedForm } from './useVersionedForm';
 import { callFunction } from '../../../lib/api/callables';
@@ -83,7 +83,7 @@ export function useItemActions<Values extends FieldValues, Fields>({
       throw error;
     }
     form.setError(rejectedField.name, { type: 'server', message: getErrorMessage(error) });
-    revealFirstError(form, fieldDescriptors);
+    form.setFocus(rejectedField.name);
   }
 
   const { isRunning, run: runAction } = useAsyncAction((action: ItemAction<Fields>) =>
@@ -103,6 +103,14 @@ export function useItemActions<Values extends FieldValues, Fields>({
     }
   }
 
+  /** Focusing a text field scrolls it into view. */
+  function focusFirstError(errors: FieldErrors<Values>): void {
+    const invalidField = findFirstInvalidField(errors, fieldDescriptors);
+    if (invalidField !== undefined) {
+      form.setFocus(invalidField.name);
+    }
+  }
+
   function requestAction(type: ItemActionType): void {
     if (type === 'archive' || type === 'cancel') {
       confirmOrRunAction({ type });
@@ -110,7 +118,7 @@ export function useItemActions<Values extends FieldValues, Fields>({
     }
     const submitForm = form.handleSubmit(
       (fields) => confirmOrRunAction({ type, fields }),
-      () => revealFirstError(form, fieldDescriptors),
+      focusFirstError,
     );
     void submitForm();
   }

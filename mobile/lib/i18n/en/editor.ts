@@ -17,7 +17,7 @@ export const editor = {
   },
   offline: {
     title: 'The console needs a connection',
-    message: 'It’ll be back as soon as you have a signal again.',
+    message: 'It’ll be back when you have a signal.',
   },
   noMatches: {
     title: 'Nothing matches',
@@ -77,9 +77,10 @@ export const editor = {
     checkField: 'Check “%{label}”',
     conflict: {
       title: 'Not saved: another editor changed this',
-      message: 'Keep your edits on top of theirs and save again, or drop yours.',
+      message:
+        'Keep your edits to add them to theirs, then save again. Where you both changed a field, yours wins.',
       keepEdits: 'Keep my edits',
-      dropEdits: 'Drop my edits',
+      discardEdits: 'Drop my edits',
     },
     name: 'Name',
     description: 'Description',
@@ -117,7 +118,7 @@ export const editor = {
     addTag: 'Add tag',
     signatureDrink: 'Signature drink',
     tastingNote: 'Tasting note',
-    tastingNoteHint: 'Describe the drink in words a beginner would know.',
+    tastingNoteHint: 'Goes with the signature drink. Use words a beginner would know.',
     hours: {
       hint: 'Tap a day to set it. A closing time before the opening time runs past midnight.',
       open: 'Opens',
