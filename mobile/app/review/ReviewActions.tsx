@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: spacing.md,
+    columnGap: spacing.lg,
     // The touch targets are taller than their labels, so they extend into the card's spacing.
     marginVertical: -spacing.md,
   },

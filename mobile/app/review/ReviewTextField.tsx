@@ -25,6 +25,7 @@ export function ReviewTextField({ control, onLayout }: ReviewTextFieldProps): Re
         placeholder={translate('reviews.form.textPlaceholder')}
         isOptional
         multiline
+        style={styles.input}
       />
       <AppText
         aria-label={translate('reviews.form.characterCountLabel', counterValues)}
@@ -40,4 +41,5 @@ export function ReviewTextField({ control, onLayout }: ReviewTextFieldProps): Re
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  input: { minHeight: 168 },
 });
