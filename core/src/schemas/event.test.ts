@@ -4,6 +4,7 @@ import { buildEvent } from '../../../tests/support/builders';
 test.each([
   ['endAt', '2027-01-15T19:00:00Z'],
   ['endAt', '2027-01-15T18:00:00Z'],
+  ['endAt', '2072-01-15T21:00:00Z'],
   ['title', ' '],
   ['category', 'tasting'],
   ['ticketUrl', 'javascript:alert(1)'],

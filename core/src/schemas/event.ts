@@ -3,6 +3,10 @@ import { z } from 'zod';
 import { catalogItemShape, saveRequestShape } from './catalog';
 import { httpUrlSchema, idSchema, instantSchema } from './common';
 import { tagIssue } from './issues';
+import { DAY_MS } from '../time/units';
+
+/** The calendar does work for each day of an event, so a mistyped year would slow every phone. */
+const MAX_EVENT_DURATION_MS = 366 * DAY_MS;
 
 export const EVENT_CATEGORIES = ['party', 'takeover', 'masterclass', 'festival', 'other'] as const;
 export type EventCategory = (typeof EVENT_CATEGORIES)[number];
@@ -24,7 +28,11 @@ export const eventFieldsSchema = z
     imageUrl: httpUrlSchema.nullable().default(null),
     ticketUrl: httpUrlSchema.nullable().default(null),
   })
-  .refine(({ startAt, endAt }) => endAt > startAt, tagIssue('endNotAfterStart', ['endAt']));
+  .refine(({ startAt, endAt }) => endAt > startAt, tagIssue('endNotAfterStart', ['endAt']))
+  .refine(
+    ({ startAt, endAt }) => Number(endAt) - Number(startAt) <= MAX_EVENT_DURATION_MS,
+    tagIssue('eventTooLong', ['endAt']),
+  );
 export type EventFields = z.infer<typeof eventFieldsSchema>;
 
 export const eventSchema = eventFieldsSchema.safeExtend({

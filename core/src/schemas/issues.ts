@@ -13,6 +13,8 @@ const ISSUE_MESSAGES = {
   outsideLondon: 'expected a coordinate inside Greater London',
   invertedBounds: 'expected boundsNE to be north and east of boundsSW',
   endNotAfterStart: 'expected endAt to be later than startAt',
+  eventTooLong: 'expected endAt to be at most 366 days after startAt',
+  pastStart: 'expected a start no earlier than now',
   futureDate: 'expected a date no later than today in London',
 };
 

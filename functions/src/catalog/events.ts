@@ -3,6 +3,7 @@ import {
   eventSchema,
   getEventPhase,
   saveEventRequestSchema,
+  shouldNotifyFollowers,
   type CatalogEvent,
   type EventFields,
 } from '@bramble/core';
@@ -19,15 +20,6 @@ import { runTransaction } from '../shared/firestore';
 
 function hasEnded(event: EventFields): boolean {
   return getEventPhase(event, new Date()) === 'ended';
-}
-
-function hasTimeOrVenueChanged(before: EventFields, after: EventFields): boolean {
-  return (
-    before.startAt.getTime() !== after.startAt.getTime() ||
-    before.endAt.getTime() !== after.endAt.getTime() ||
-    before.barId !== after.barId ||
-    before.venueText !== after.venueText
-  );
 }
 
 /** Members cannot read an unpublished bar, so it cannot be the venue of a published event. */
@@ -55,8 +47,7 @@ async function prepareEventSave(
   }
 
   await requirePublicVenue(transaction, fields);
-  const isPastEvent = hasEnded(storedEvent) && hasEnded(fields);
-  if (!isPastEvent && hasTimeOrVenueChanged(storedEvent, fields)) {
+  if (shouldNotifyFollowers(storedEvent, fields, new Date())) {
     createPushJob(transaction, {
       type: 'eventChanged',
       itemId: storedEvent.id,

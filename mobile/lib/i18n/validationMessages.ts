@@ -18,6 +18,9 @@ export function getValidationMessage(issue: z.core.$ZodRawIssue): string {
   if (issue.code === 'too_big' && issue.origin === 'string') {
     return translate('validation.tooLong', { limit: Number(issue.maximum) });
   }
+  if (issue.code === 'too_small' && issue.origin === 'array') {
+    return translate('validation.tooFew', { limit: Number(issue.minimum) });
+  }
   if (issue.code === 'too_big' && issue.origin === 'array') {
     return translate('validation.tooMany', { limit: Number(issue.maximum) });
   }
