@@ -87,6 +87,6 @@ test('createProfile rejects the unexpired ID token of a deleted member', async (
 
   const call = member.api.createProfile(REQUEST);
 
-  await expect(call).rejects.toMatchObject(buildError('unauthenticated', 'signInRequired'));
+  await expect(call).rejects.toMatchObject(buildError('unauthenticated', 'accountDeleted'));
   expect(await listDocuments('users')).toEqual([]);
 });

@@ -4,6 +4,7 @@ export const FUNCTIONS_REGION = 'europe-west2';
 
 const errorReasonSchema = z.enum([
   'signInRequired',
+  'accountDeleted',
   'profileRequired',
   'editorRequired',
   'invalidField',

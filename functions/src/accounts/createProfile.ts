@@ -1,4 +1,9 @@
-import { createProfileRequestSchema, DEFAULT_DISPLAY_NAME, type Profile } from '@bramble/core';
+import {
+  createProfileRequestSchema,
+  DEFAULT_DISPLAY_NAME,
+  DEFAULT_REMINDER_PREFERENCES,
+  type Profile,
+} from '@bramble/core';
 import { FieldValue, type WithFieldValue } from 'firebase-admin/firestore';
 
 import { findAuthRecord } from './authRecords';
@@ -22,7 +27,7 @@ export const createProfile = defineMemberCallable(
       // An ID token stays valid for up to an hour after its user is deleted.
       const authRecord = await findAuthRecord(userId);
       if (authRecord === null) {
-        throw createError('signInRequired', `userId "${userId}" has no Auth record`);
+        throw createError('accountDeleted', `userId "${userId}" has no Auth record`);
       }
 
       const profile: WithFieldValue<Omit<Profile, 'id'>> = {
@@ -34,8 +39,7 @@ export const createProfile = defineMemberCallable(
         distanceUnit,
         notifyNewBars: true,
         notifyNewEvents: true,
-        notifyReminders: true,
-        reminderLead: 'both',
+        ...DEFAULT_REMINDER_PREFERENCES,
         createdAt: FieldValue.serverTimestamp(),
         deletionStartedAt: null,
       };

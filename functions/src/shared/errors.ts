@@ -3,6 +3,7 @@ import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
 
 const ERROR_CODES: Record<ErrorReason, FunctionsErrorCode> = {
   signInRequired: 'unauthenticated',
+  accountDeleted: 'unauthenticated',
   profileRequired: 'failed-precondition',
   editorRequired: 'permission-denied',
   invalidField: 'invalid-argument',

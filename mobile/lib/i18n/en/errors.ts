@@ -18,6 +18,7 @@ export const errors = {
   /** The sentence for each `details.reason` that the server sends. */
   reasons: {
     signInRequired: 'Please sign in again.',
+    accountDeleted: 'This account has been deleted.',
     profileRequired: 'Your account is no longer available.',
     editorRequired: 'Only editors can do that.',
     invalidField: 'Some of those details aren’t valid.',
@@ -55,6 +56,7 @@ export const validation = {
   email: 'Enter an email address, like you@example.com.',
   tooShort: 'Use at least %{limit} characters.',
   tooLong: 'Use at most %{limit} characters.',
+  tooFew: 'Choose at least %{limit}.',
   tooMany: 'Add at most %{limit}.',
   issues: {
     invalidId: 'Choose one from the list.',
@@ -65,6 +67,8 @@ export const validation = {
     outsideLondon: 'That’s outside Greater London.',
     invertedBounds: 'This corner must be north and east of the other.',
     endNotAfterStart: 'The end must be after the start.',
+    eventTooLong: 'An event can last up to a year. Check the end date.',
+    pastStart: 'That time has passed. Choose a later start.',
     futureDate: 'Choose today or an earlier date.',
   } satisfies Record<IssueKey, string>,
 };
