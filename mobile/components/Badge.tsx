@@ -10,12 +10,19 @@ interface BadgeProps {
   label: string;
   color?: ColorName;
   icon?: LucideIcon;
+  /** For a badge that can sit on the map, whose land has the same colour as the fill. */
+  isOutlined?: boolean;
 }
 
-export function Badge({ label, color = 'accent', icon }: BadgeProps): ReactNode {
+export function Badge({
+  label,
+  color = 'accent',
+  icon,
+  isOutlined = false,
+}: BadgeProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, isOutlined && styles.outlinedBadge]}>
       {icon && <Icon icon={icon} size="xs" color={color} />}
       <AppText
         variant="label"
@@ -39,4 +46,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.surfaceVariant,
   },
+  outlinedBadge: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
 }));

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { PhotoFan, type PhotoSetName } from './PhotoFan';
+import { TextButton } from './TextButton';
 import { spacing } from '../lib/theme';
 
 const ARTWORK_HEIGHT_RATIO = 0.19;
@@ -15,6 +16,7 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action: ButtonProps;
+  secondaryAction?: { label: string; onPress: () => void };
 }
 
 /** Fills its parent with artwork, a title, one sentence and the action that helps. */
@@ -24,6 +26,7 @@ export function EmptyState({
   title,
   message,
   action,
+  secondaryAction,
 }: EmptyStateProps): ReactNode {
   const { height } = useWindowDimensions();
   return (
@@ -45,6 +48,7 @@ export function EmptyState({
         {message}
       </AppText>
       <Button {...action} style={styles.action} />
+      {secondaryAction && <TextButton {...secondaryAction} />}
     </ScrollView>
   );
 }

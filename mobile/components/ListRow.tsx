@@ -20,7 +20,10 @@ interface ListRowProps {
   value?: string;
   /** Defaults to a chevron when the row has onPress. Pass null for nothing. */
   trailing?: ReactNode;
+  /** Replaces the label made of title, subtitle and value, when trailing has meaning too. */
+  accessibilityLabel?: string;
   isSelected?: boolean;
+  isExpanded?: boolean;
   onPress?: () => void;
 }
 
@@ -30,7 +33,9 @@ export function ListRow({
   leading,
   subtitle,
   value,
+  accessibilityLabel = joinLabels([title, subtitle, value]),
   isSelected,
+  isExpanded,
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} color="textSecondary" />,
 }: ListRowProps): ReactNode {
@@ -38,7 +43,7 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} /> : leading}
       <View style={listRowStyles.text}>
-        <AppText>{title}</AppText>
+        <AppText variant="bodyBold">{title}</AppText>
         {Boolean(subtitle) && (
           <AppText variant="caption" color="textSecondary">
             {subtitle}
@@ -58,8 +63,9 @@ export function ListRow({
   }
   return (
     <Touchable
-      accessibilityLabel={joinLabels([title, subtitle, value])}
+      accessibilityLabel={accessibilityLabel}
       aria-selected={isSelected}
+      aria-expanded={isExpanded}
       onPress={() => onPress()}
       style={listRowStyles.row}
     >

@@ -8,5 +8,9 @@ import { translate } from '../lib/i18n';
 /** Renders nothing while the app is online. */
 export function OfflineLabel(): ReactNode {
   const isOffline = useIsOffline();
-  return isOffline && <Badge label={translate('common.offline')} color="warning" icon={WifiOff} />;
+  return (
+    isOffline && (
+      <Badge label={translate('common.offline')} color="warning" icon={WifiOff} isOutlined />
+    )
+  );
 }

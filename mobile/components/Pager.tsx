@@ -1,12 +1,11 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   FlatList,
+  StyleSheet,
   useWindowDimensions,
   View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
-  type StyleProp,
-  type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -19,7 +18,8 @@ interface PagerProps<Page> {
   pageIndex: number;
   onPageChange: (pageIndex: number) => void;
   renderPage: (page: Page) => ReactNode;
-  style?: StyleProp<ViewStyle>;
+  /** "fill" takes the parent's free height; "content" takes that of the tallest page. */
+  height: 'fill' | 'content';
 }
 
 /** Window-wide pages that swipe sideways. It scrolls by itself when pageIndex changes. */
@@ -28,11 +28,12 @@ export function Pager<Page>({
   pageIndex,
   onPageChange,
   renderPage,
-  style,
+  height,
 }: PagerProps<Page>): ReactNode {
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const [initialIndex] = useState(pageIndex);
+  const [listHeight, setListHeight] = useState<number>();
   const listRef = useRef<FlatList<Page>>(null);
   const visibleIndexRef = useRef(pageIndex);
 
@@ -72,11 +73,20 @@ export function Pager<Page>({
       onScroll={handleScroll}
       scrollEventThrottle={SCROLL_THROTTLE_MS}
       renderItem={({ item, index }) => (
-        <View aria-hidden={index !== pageIndex} style={{ width }}>
+        <View
+          aria-hidden={index !== pageIndex}
+          style={[{ width }, height === 'fill' && { height: listHeight }]}
+        >
           {renderPage(item)}
         </View>
       )}
-      style={style}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+      style={styles[height]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 0, flexShrink: 0 },
+});

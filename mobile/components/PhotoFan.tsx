@@ -29,6 +29,8 @@ export type PhotoSetName = keyof typeof PHOTO_SETS;
 /** In draw order: the centre card covers the other two. */
 const POSITIONS = ['left', 'right', 'centre'] as const;
 
+const RADIUS_HEIGHT_RATIO = 0.14;
+
 interface PhotoFanProps {
   photoSet: PhotoSetName;
   height: number;
@@ -41,13 +43,14 @@ interface PhotoFanProps {
 export function PhotoFan({ photoSet, height, borderColor, icon }: PhotoFanProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const frameStyle = {
+    borderColor: colors[borderColor],
+    borderRadius: Math.min(radii.sheet, height * RADIUS_HEIGHT_RATIO),
+  };
   return (
     <View aria-hidden style={[styles.fan, { height }]}>
       {POSITIONS.map((position) => (
-        <View
-          key={position}
-          style={[styles.card, styles[position], { borderColor: colors[borderColor] }]}
-        >
+        <View key={position} style={[styles.card, styles[position], frameStyle]}>
           <Image source={PHOTO_SETS[photoSet][position]} style={StyleSheet.absoluteFill} />
         </View>
       ))}
@@ -62,7 +65,7 @@ export function PhotoFan({ photoSet, height, borderColor, icon }: PhotoFanProps)
 
 const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   fan: { aspectRatio: 1.4, alignItems: 'center', justifyContent: 'flex-end' },
-  card: { position: 'absolute', overflow: 'hidden', borderWidth: 3, borderRadius: radii.sheet },
+  card: { position: 'absolute', overflow: 'hidden', borderWidth: 3 },
   left: { left: '5%', top: '21%', width: '40%', height: '76%', transform: [{ rotate: '-11deg' }] },
   right: { right: '5%', top: '21%', width: '40%', height: '76%', transform: [{ rotate: '11deg' }] },
   centre: { left: '25%', top: 0, width: '50%', height: '100%' },

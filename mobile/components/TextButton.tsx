@@ -11,7 +11,7 @@ interface TextButtonProps {
   /** Replaces label for screen readers when label alone is ambiguous. */
   accessibilityLabel?: string;
   color?: ColorName;
-  variant?: 'bodyBold' | 'captionBold';
+  variant?: 'bodyBold' | 'captionBold' | 'caption';
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,4 +1,4 @@
-import { compareStrings, WEEKDAYS_FROM_MONDAY, type OpeningHours } from '@bramble/core';
+import { WEEKDAYS_FROM_MONDAY, type OpeningHours } from '@bramble/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Clock from 'lucide-react-native/icons/clock';
@@ -14,23 +14,12 @@ import { Touchable } from '../../components/Touchable';
 import { useClock } from '../../lib/hooks/useDevice';
 import { useOpenStatus } from '../../lib/hooks/useOpenStatus';
 import { joinLabels, translate } from '../../lib/i18n';
-import { describeOpenStatus } from '../../lib/i18n/bars';
+import { describeOpenStatus, formatDayHours } from '../../lib/i18n/bars';
 import { formatWeekday } from '../../lib/i18n/dates';
 import { spacing } from '../../lib/theme';
 
 interface OpeningHoursProps {
   hours: OpeningHours[];
-}
-
-/** Returns one line for each opening period of weekday. */
-function formatDayHours(hours: OpeningHours[], weekday: number): string {
-  const periods = hours
-    .filter(({ day }) => day === weekday)
-    .sort((a, b) => compareStrings(a.open, b.open))
-    .map(({ open, close }) =>
-      open === '00:00' && close === open ? translate('bar.status.allDay') : `${open}–${close}`,
-    );
-  return periods.length === 0 ? translate('bar.status.closed') : periods.join('\n');
 }
 
 function WeekHours({ hours }: OpeningHoursProps): ReactNode {
@@ -41,7 +30,7 @@ function WeekHours({ hours }: OpeningHoursProps): ReactNode {
         const variant = weekday === today ? 'bodyBold' : 'body';
         const color = weekday === today ? 'text' : 'textSecondary';
         const dayName = formatWeekday(weekday, 'long');
-        const dayHours = formatDayHours(hours, weekday);
+        const dayHours = formatDayHours(hours, weekday).join('\n');
         return (
           <View
             key={weekday}

@@ -18,6 +18,7 @@ export function PhotoPager({ photoUrls }: PhotoPagerProps): ReactNode {
   return (
     <>
       <Pager
+        height="fill"
         pages={photoUrls}
         pageIndex={photoIndex}
         onPageChange={setPhotoIndex}

@@ -26,6 +26,7 @@ export function BarCards({ bars, selectedBar, onSelect }: BarCardsProps): ReactN
     <GestureDetector gesture={dragGesture}>
       <Animated.View style={dragStyle}>
         <Pager
+          height="content"
           pages={bars}
           pageIndex={bars.indexOf(selectedBar)}
           onPageChange={(index) => onSelect(bars[index]?.id ?? null)}

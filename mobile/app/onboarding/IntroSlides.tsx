@@ -18,6 +18,7 @@ export function IntroSlides({ onComplete }: IntroSlidesProps): ReactNode {
   return (
     <>
       <Pager
+        height="fill"
         pages={SLIDE_TOPICS}
         pageIndex={slideIndex}
         onPageChange={setSlideIndex}

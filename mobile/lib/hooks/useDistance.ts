@@ -1,5 +1,5 @@
 import {
-  findOutcode,
+  findOutcodeOfPrefix,
   formatDistance,
   getDistanceKm,
   type LatLng,
@@ -15,7 +15,7 @@ import { useAppStore } from './useRuntime';
 export function useSearchedOutcode(): Outcode | null {
   return useAppStore(
     'barSearch',
-    useShallow(({ query }) => findOutcode(query)),
+    useShallow(({ query }) => findOutcodeOfPrefix(query)),
   );
 }
 

@@ -1,4 +1,11 @@
-import { getAverageRating, type Bar, type OpenStatus, type RatingTotals } from '@bramble/core';
+import {
+  compareStrings,
+  getAverageRating,
+  type Bar,
+  type OpeningHours,
+  type OpenStatus,
+  type RatingTotals,
+} from '@bramble/core';
 
 import { translate } from '.';
 import { formatWeekday } from './dates';
@@ -55,4 +62,15 @@ export function describeRating(totals: RatingTotals): string {
 
 export function formatAddress({ addressText, postcode }: Bar): string {
   return `${addressText}, ${postcode}`;
+}
+
+/** Returns one text for each opening period of weekday, or only "Closed". */
+export function formatDayHours(hours: OpeningHours[], weekday: number): string[] {
+  const periods = hours
+    .filter(({ day }) => day === weekday)
+    .sort((a, b) => compareStrings(a.open, b.open))
+    .map(({ open, close }) =>
+      open === '00:00' && close === open ? translate('bar.status.allDay') : `${open}–${close}`,
+    );
+  return periods.length === 0 ? [translate('bar.status.closed')] : periods;
 }

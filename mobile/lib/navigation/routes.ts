@@ -23,7 +23,7 @@ export type StackParams = {
   ResetPassword: { email: string };
   About: undefined;
   ReviewEditor: { barId: string };
-  PlanForm: undefined;
+  PlanForm: { removedBarId: string } | undefined;
   NightPlan: undefined;
   EditProfile: undefined;
   BlockedMembers: undefined;

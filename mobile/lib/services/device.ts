@@ -22,11 +22,16 @@ export interface ConnectivityService {
   subscribe: (listener: (isConnected: boolean) => void) => Unsubscribe;
 }
 
+export type TravelMode = 'walking' | 'transit';
+
 export interface SystemService {
   /** Opens the share sheet. */
   shareText: (text: string) => Promise<void>;
-  /** Opens walking directions to destination in the phone's maps app. */
-  openDirections: (destination: LatLng & { name: string }) => Promise<void>;
+  /** Opens directions to destination in the phone's maps app. travelMode defaults to walking. */
+  openDirections: (
+    destination: LatLng & { name: string },
+    travelMode?: TravelMode,
+  ) => Promise<void>;
   /** Opens this app's page in the system settings. */
   openSettings: () => Promise<void>;
 }
