@@ -49,10 +49,18 @@ export function createRuntime(services: Services): Runtime {
     runDetached('refreshNotificationPermission', refreshNotificationPermission(context));
   }
 
-  function handleConnectivityChange(isConnected: boolean): void {
-    stores.connection.setState({ isConnected });
-    runDetached('setNetworkEnabled', setNetworkEnabled(services.firebase, isConnected));
-    runDetached('refreshConnection', refreshConnection());
+  function followConnectivity(): Unsubscribe {
+    let wasConnected: boolean | undefined;
+    return services.connectivity.subscribe((isConnected) => {
+      // The phone also reports changes of signal strength, which need no new listeners.
+      if (isConnected === wasConnected) {
+        return;
+      }
+      wasConnected = isConnected;
+      stores.connection.setState({ isConnected });
+      runDetached('setNetworkEnabled', setNetworkEnabled(services.firebase, isConnected));
+      runDetached('refreshConnection', refreshConnection());
+    });
   }
 
   /** Listeners can stall in the background, and permissions can change in the system settings. */
@@ -68,7 +76,7 @@ export function createRuntime(services: Services): Runtime {
       startClock(stores),
       watchReminders(context),
       sessionManager.followAuth(),
-      services.connectivity.subscribe(handleConnectivityChange),
+      followConnectivity(),
       subscribeToForeground(handleForeground),
       catalogSync.disconnect,
     ]);

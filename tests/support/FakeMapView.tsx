@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Pressable, View } from 'react-native';
 
 import type { MapViewProps } from '../../mobile/lib/services';
@@ -22,4 +22,9 @@ export function FakeMapView({ accessibilityLabel, pins = [], onPinsPress }: MapV
 /** Returns the current props of the map on the topmost screen that has one. */
 export function getMapProps() {
   return screen.UNSAFE_getAllByType(FakeMapView).at(-1)?.props as MapViewProps;
+}
+
+/** Waits until the map's pins have exactly these names, in order. */
+export function expectPins(names: string[]) {
+  return waitFor(() => expect(getMapProps().pins?.map(({ name }) => name)).toEqual(names));
 }

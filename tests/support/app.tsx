@@ -1,5 +1,5 @@
 import type { Profile } from '@bramble/core';
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState, Linking, type AppStateStatus } from 'react-native';
 
 import { createMemberPhone } from './testPhone';
@@ -90,4 +90,13 @@ export function openTab(name: 'Map' | 'Calendar' | 'My Guide' | 'Profile') {
 /** Replaces the text of the input with this label. */
 export async function fillField(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** Presses twice before React can render in between. */
+export async function doublePressButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
 }

@@ -53,6 +53,19 @@ export function createDraftEvent(overrides: Partial<CatalogEvent> = {}) {
   return createEvent({ ...DRAFT_FIELDS, ...overrides });
 }
 
+/** Creates an event that userId follows. */
+export async function createFollowedEvent(userId: string, overrides: Partial<CatalogEvent> = {}) {
+  const event = await createEvent(overrides);
+  await adminFirestore
+    .doc(`users/${userId}/followedEvents/${event.id}`)
+    .set({ userId, eventId: event.id, followedAt: new Date(), reminderIds: [] });
+  return event;
+}
+
+export async function createSavedBar(userId: string, barId: string, savedAt = new Date()) {
+  await adminFirestore.doc(`users/${userId}/savedBars/${barId}`).set({ userId, barId, savedAt });
+}
+
 /** Writes a review without calling saveReview, and keeps the bar's totals exact. */
 export async function createReview(overrides: Partial<Review> & { barId: string }) {
   const review = buildReview(overrides);

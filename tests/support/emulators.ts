@@ -9,6 +9,7 @@ import * as admin from 'firebase-admin/app';
 import { getAuth as getAdminAuth } from 'firebase-admin/auth';
 import { getFirestore as getAdminFirestore } from 'firebase-admin/firestore';
 
+import { waitUntil } from './waitUntil';
 import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../../dev/emulators';
 import type { FirebaseHandles } from '../../mobile/lib/services';
 
@@ -50,8 +51,9 @@ async function clearFirestore() {
   }
 }
 
-// Importing this module gives each test of the importing file an empty database.
-beforeEach(clearFirestore);
+// Importing this module gives each test of the importing file an empty database. The request is
+// retried, because the emulator answers 500 while the previous test's listeners are still closing.
+beforeEach(() => waitUntil(clearFirestore));
 afterEach(() => Promise.all(openClients.splice(0).map(closeClient)));
 afterAll(async () => {
   await adminFirestore.terminate();

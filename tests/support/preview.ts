@@ -12,13 +12,38 @@ const ONBOARDED_SETTINGS = JSON.stringify({
 
 Object.assign(process.env, EMULATOR_ENVIRONMENT);
 
+const LISTEN_URL = `http://${EMULATOR_ENVIRONMENT.FIRESTORE_EMULATOR_HOST}/google.firestore.v1.Firestore/Listen/channel`;
+
+function trackListenSessions(page: Page) {
+  const sessionIds = new Set<string>();
+  page.on('request', (request) => {
+    const sessionId = new URL(request.url()).searchParams.get('SID');
+    if (request.url().startsWith(LISTEN_URL) && sessionId !== null) {
+      sessionIds.add(sessionId);
+    }
+  });
+  return sessionIds;
+}
+
+/** The emulator keeps serving the listeners of a closed page, which slows every later write. */
+function terminateListenSession(sessionId: string) {
+  return fetch(
+    `${LISTEN_URL}?${new URLSearchParams({ VER: '8', SID: sessionId, RID: '0', TYPE: 'terminate' })}`,
+  );
+}
+
 /** Playwright's test, with freshly seeded emulators for each page. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     await seedEmulators(getPhotoBaseUrl(LOOPBACK_HOST));
     // Without Metro's sockets, saving a file during a run does not reload the page.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
+    const sessionIds = trackListenSessions(page);
+
     await runTest(page);
+
+    await page.close();
+    await Promise.all([...sessionIds].map(terminateListenSession));
   },
 });
 
