@@ -1,3 +1,5 @@
+import './standIns/browser/switch.css';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 import type { ReactElement } from 'react';
