@@ -86,7 +86,7 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   listContent: { paddingBottom: sizes.touchTarget + spacing.xl },
   todayButton: {
     position: 'absolute',
-    right: spacing.md,
+    right: spacing.screen,
     bottom: spacing.md,
     minHeight: sizes.touchTarget,
     paddingRight: spacing.screen,

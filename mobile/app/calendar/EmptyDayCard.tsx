@@ -47,15 +47,14 @@ function useEmptyDayNotice({
     };
   }
   if (nextDate !== null) {
+    const notice = isFiltered ? 'laterMatch' : 'laterEvent';
     return {
-      title: translate('events.calendar.emptyDay.title'),
-      message: translate(`events.calendar.emptyDay.${isFiltered ? 'filteredMessage' : 'message'}`, {
+      title: translate(`events.calendar.${notice}.title`),
+      message: translate(`events.calendar.${notice}.message`, {
         date: formatDate(nextDate, 'long'),
       }),
       action: {
-        label: translate('events.calendar.emptyDay.action', {
-          date: formatDate(nextDate, 'short'),
-        }),
+        label: translate('events.calendar.goToDate', { date: formatDate(nextDate, 'short') }),
         onPress: () => calendar.selectDate(nextDate),
       },
     };

@@ -7,8 +7,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { CatalogBoundary } from '../../components/CatalogBoundary';
 import { EmptyState } from '../../components/EmptyState';
 import { EVENT_CARD_GAP, EventCard } from '../../components/event/EventCard';
+import { EventListSkeleton } from '../../components/event/EventListSkeleton';
 import { useCalendarAction } from '../../components/event/useCalendarAction';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useClock } from '../../lib/hooks/useDevice';
@@ -73,14 +75,17 @@ export function MyEvents(): ReactNode {
 
   if (rows.length === 0) {
     return (
-      <EmptyState
-        photoSet="events"
-        icon={BellRing}
-        title={translate('events.myEvents.empty.title')}
-        message={translate('events.myEvents.empty.message')}
-        action={calendarAction}
-        secondaryAction={{ label: translate('events.openMap'), onPress: () => openTab('Map') }}
-      />
+      // Before the first catalog sync, a member with follows also has no rows.
+      <CatalogBoundary skeleton={<EventListSkeleton />}>
+        <EmptyState
+          photoSet="events"
+          icon={BellRing}
+          title={translate('events.myEvents.empty.title')}
+          message={translate('events.myEvents.empty.message')}
+          action={calendarAction}
+          secondaryAction={{ label: translate('events.openMap'), onPress: () => openTab('Map') }}
+        />
+      </CatalogBoundary>
     );
   }
 

@@ -19,7 +19,7 @@ import { Photo } from '../Photo';
 import { Touchable } from '../Touchable';
 
 export const EVENT_CARD_GAP = 10;
-const THUMBNAIL_SIZE = 76;
+export const EVENT_THUMBNAIL_SIZE = 76;
 
 interface EventCardProps {
   event: CatalogEvent;
@@ -71,8 +71,8 @@ export const EventCard = memo(function EventCard({ event, groupedBy }: EventCard
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
   thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
+    width: EVENT_THUMBNAIL_SIZE,
+    height: EVENT_THUMBNAIL_SIZE,
     borderRadius: radii.thumbnail,
   },
   text: { flex: 1, gap: spacing.xxs },

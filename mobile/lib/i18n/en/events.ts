@@ -26,12 +26,9 @@ export const events = {
       title: 'Keep your own calendar',
       message: 'Sign in to follow events and get a reminder before they start.',
     },
-    emptyDay: {
-      title: 'A quiet one',
-      message: 'The next event is on %{date}.',
-      filteredMessage: 'The next match is on %{date}.',
-      action: 'Go to %{date}',
-    },
+    goToDate: 'Go to %{date}',
+    laterEvent: { title: 'A quiet one', message: 'The next event is on %{date}.' },
+    laterMatch: { title: 'Not on this day', message: 'The next match is on %{date}.' },
     noMatches: {
       title: 'No events match',
       message: 'Nothing fits your filters from this day on.',
