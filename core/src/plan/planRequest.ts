@@ -52,11 +52,11 @@ export function buildDefaultPlanRequest({ date, minuteOfDay }: LondonTime): Plan
   };
 }
 
-/** Rejects a past start other than initialStart, so that a night in progress can be edited. */
-export function buildPlanFormSchema(initialStart: PlanStart): typeof planRequestSchema {
+/** Rejects a past start other than storedStart, so that a night in progress can be edited. */
+export function buildPlanFormSchema(storedStart?: PlanStart): typeof planRequestSchema {
   return planRequestSchema.refine(
     ({ date, startMinute }) => {
-      const isUnchanged = date === initialStart.date && startMinute === initialStart.startMinute;
+      const isUnchanged = date === storedStart?.date && startMinute === storedStart.startMinute;
       return isUnchanged || !isStartInPast({ date, startMinute }, new Date());
     },
     tagIssue('pastStart', ['startMinute']),

@@ -44,9 +44,10 @@ export function usePlanForm(removedBarId: string | undefined): PlanForm {
   const [defaultValues] = useState(() =>
     initialPlan ? omitBar(initialPlan, removedBarId) : buildDefaultPlanRequest(londonTime),
   );
+  const schema = buildPlanFormSchema(initialPlan?.request);
   const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues,
-    resolver: zodResolver(buildPlanFormSchema(defaultValues), { error: getValidationMessage }),
+    resolver: zodResolver(schema, { error: getValidationMessage }),
   });
   const values = { ...defaultValues, ...useWatch({ control }) };
   const selectableBars = useSelectableBars(defaultValues.barIds);

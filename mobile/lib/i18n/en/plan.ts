@@ -32,7 +32,7 @@ export const plan = {
   leg: {
     start: 'Start here',
     walk: 'Walk about %{minutes} min',
-    transport: 'Take the Tube, a bus or a cab',
+    transport: 'Take the Tube or a cab',
     directions: 'Directions to %{name}',
   },
   stop: {
@@ -43,13 +43,13 @@ export const plan = {
     opensLater: '%{name} opens at %{time}',
     closesTooEarly: '%{name} closes at %{time}',
     closedThatDay: '%{name} is closed that day',
-    message: 'We tried every order from %{time}, and none gives you a full stay there.',
+    message: 'We tried every order from %{time}, but none leaves time for it.',
     remove: 'Remove %{name}',
     change: { date: 'Change the day', time: 'Change the start' },
   },
   droppedBars: {
     title: { one: 'A bar has left the guide', other: '%{count} bars have left the guide' },
-    message: 'We’ve planned your night around the rest.',
+    message: 'We’ve kept the others.',
     tooFewMessage: 'A night out needs at least two, so pick where else to go.',
     action: 'Choose bars',
   },
