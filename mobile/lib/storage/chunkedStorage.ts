@@ -46,9 +46,13 @@ export function createChunkedStorage(storage: KeyValueStorage): KeyValueStorage 
     return parseManifest(await storage.getItem(key));
   }
 
-  /** Also removes the chunks of an interrupted write, which no manifest lists. */
-  async function clearSlot(key: string, slot: string): Promise<void> {
-    for (let index = 0; (await storage.getItem(getChunkKey(key, slot, index))) !== null; index++) {
+  async function hasChunk(key: string, slot: string, index: number): Promise<boolean> {
+    return (await storage.getItem(getChunkKey(key, slot, index))) !== null;
+  }
+
+  /** Removes listedCount chunks without reading them, then any that an interrupted write left. */
+  async function clearSlot(key: string, slot: string, listedCount = 0): Promise<void> {
+    for (let index = 0; index < listedCount || (await hasChunk(key, slot, index)); index++) {
       await storage.removeItem(getChunkKey(key, slot, index));
     }
   }
@@ -66,8 +70,8 @@ export function createChunkedStorage(storage: KeyValueStorage): KeyValueStorage 
     },
 
     async setItem(key, value) {
-      const previousSlot = (await readManifest(key))?.slot ?? 'b';
-      const slot = previousSlot === 'a' ? 'b' : 'a';
+      const previous = (await readManifest(key)) ?? { slot: 'b', chunkCount: 0 };
+      const slot = previous.slot === 'a' ? 'b' : 'a';
       const chunks = splitIntoChunks(value);
       try {
         for (const [index, chunk] of chunks.entries()) {
@@ -79,7 +83,7 @@ export function createChunkedStorage(storage: KeyValueStorage): KeyValueStorage 
         await clearSlot(key, slot);
         throw error;
       }
-      await clearSlot(key, previousSlot);
+      await clearSlot(key, previous.slot, previous.chunkCount);
     },
 
     async removeItem(key) {

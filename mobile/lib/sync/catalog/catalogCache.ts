@@ -31,7 +31,8 @@ export function createCatalogCache(storage: KeyValueStorage): CatalogCache {
     storage: createChunkedStorage(storage),
     key: 'catalog',
     formatVersion: 1,
-    schema: storedCatalogSchema,
+    // The launch waits for this parse, which is several times faster when compiled.
+    schema: z.compile(storedCatalogSchema),
   });
   return {
     async read() {
