@@ -1,5 +1,6 @@
 import type { DistanceUnit, Preferences, Profile } from '@bramble/core';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useAppStore, useRuntime } from './useRuntime';
 import { getGuestDistanceUnit } from '../stores/settingsStore';
@@ -27,9 +28,12 @@ export function useDistanceUnit(): DistanceUnit {
   return memberUnit ?? guestUnit;
 }
 
+/** The same Set until its content changes, so a queue update does not redraw the map's pins. */
 export function useSavedBarIds(): ReadonlySet<string> {
-  const savedBars = useAppStore('member', ({ data }) => data.savedBars);
-  return useMemo(() => new Set(savedBars.map(({ barId }) => barId)), [savedBars]);
+  return useAppStore(
+    'member',
+    useShallow(({ data }) => new Set(data.savedBars.map(({ barId }) => barId))),
+  );
 }
 
 /** True while a change to target is waiting in the queue. */
