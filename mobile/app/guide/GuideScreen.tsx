@@ -8,10 +8,10 @@ import { MyEvents } from './MyEvents';
 import { SavedBars } from './SavedBars';
 import { SavedBarsSkeleton } from './SavedBarsSkeleton';
 import { EmptyState } from '../../components/EmptyState';
+import { EventListSkeleton } from '../../components/event/EventListSkeleton';
 import { LoadFailure } from '../../components/LoadFailure';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SkeletonRows } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
 import { useIsOffline } from '../../lib/hooks/useDevice';
 import { useProfile, useUserId } from '../../lib/hooks/useMember';
@@ -22,7 +22,6 @@ import { spacing } from '../../lib/theme';
 type Segment = 'savedBars' | 'myEvents';
 
 const SEGMENTS: Segment[] = ['savedBars', 'myEvents'];
-const SKELETON_THUMBNAIL_SIZE_PT = 76;
 
 interface SegmentProps {
   segment: Segment;
@@ -48,16 +47,7 @@ function UncachedState({ segment }: SegmentProps): ReactNode {
   if (isOffline && !isRefreshing) {
     return <LoadFailure cause="offline" onRetry={refresh} />;
   }
-  if (segment === 'savedBars') {
-    return <SavedBarsSkeleton />;
-  }
-  return (
-    <SkeletonRows
-      rowCount={5}
-      thumbnailSize={SKELETON_THUMBNAIL_SIZE_PT}
-      style={styles.eventsSkeleton}
-    />
-  );
+  return segment === 'savedBars' ? <SavedBarsSkeleton /> : <EventListSkeleton />;
 }
 
 function SegmentContent({ segment }: SegmentProps): ReactNode {
@@ -91,5 +81,4 @@ export function GuideScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   segments: { marginHorizontal: spacing.screen, marginTop: spacing.xs, marginBottom: spacing.lg },
-  eventsSkeleton: { flex: 1, paddingHorizontal: spacing.screen },
 });

@@ -27,5 +27,5 @@ export function PendingOverlay({ fields, children }: PendingOverlayProps): React
 
 const styles = StyleSheet.create({
   // Outside the layout flow, so that a control does not move while it is being used.
-  mark: { position: 'absolute', top: -10, alignSelf: 'center', pointerEvents: 'none' },
+  mark: { position: 'absolute', top: -10, left: 56, pointerEvents: 'none' },
 });

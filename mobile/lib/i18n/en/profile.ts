@@ -17,7 +17,7 @@ export const profile = {
     notifyReminders: 'Event reminders',
     off: {
       title: 'Notifications are off',
-      message: 'Allow them to get the alerts you choose here.',
+      message: 'You’ll miss these alerts.',
       action: 'Turn on',
     },
   },
@@ -58,7 +58,7 @@ export const profile = {
     unblocked: '%{name} is unblocked',
     empty: {
       title: 'Nobody blocked',
-      message: 'If you’d rather not see someone’s reviews, you can block them from any review.',
+      message: 'Rather not see someone’s reviews? Tap Block under any of them.',
       action: 'Back to Profile',
     },
   },
