@@ -1,7 +1,7 @@
 import { findNextEventDate } from '@bramble/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Calendar, CalendarFilters } from './useCalendar';
 import { AppText } from '../../components/AppText';
@@ -12,7 +12,7 @@ import { useUserId } from '../../lib/hooks/useMember';
 import { translate } from '../../lib/i18n';
 import { formatDate } from '../../lib/i18n/dates';
 import { useOpenTab } from '../../lib/navigation/useOpenTab';
-import { spacing } from '../../lib/theme';
+import { fontScaleLimits, spacing } from '../../lib/theme';
 
 const ARTWORK_HEIGHT = 72;
 
@@ -76,10 +76,13 @@ function useEmptyDayNotice({
 /** The empty state of a day. EmptyState is too tall to fit under the month grid. */
 export function EmptyDayCard(props: EmptyDayCardProps): ReactNode {
   const { title, message, action } = useEmptyDayNotice(props);
+  const isLargeText = useWindowDimensions().fontScale > fontScaleLimits.compact;
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <PhotoFan photoSet="events" height={ARTWORK_HEIGHT} borderColor="surface" />
+        {!isLargeText && (
+          <PhotoFan photoSet="events" height={ARTWORK_HEIGHT} borderColor="surface" />
+        )}
         <View style={styles.text}>
           <AppText variant="subheading">{title}</AppText>
           <AppText variant="caption" color="textSecondary">
