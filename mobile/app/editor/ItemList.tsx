@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ItemSummary } from './itemSummaries';
 import { StatusBadge } from './StatusBadge';
@@ -10,6 +10,9 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { joinLabels, translate } from '../../lib/i18n';
 import { spacing } from '../../lib/theme';
 
+/** In a narrower window, the thumbnail and the badge leave no room for the title. */
+const MIN_THUMBNAIL_WINDOW_WIDTH = 350;
+
 interface ItemRowProps {
   summary: ItemSummary;
   onPress: () => void;
@@ -17,10 +20,12 @@ interface ItemRowProps {
 
 function ItemRow({ summary, onPress }: ItemRowProps): ReactNode {
   const { status, title, subtitle, photoUrl } = summary;
+  const { width, fontScale } = useWindowDimensions();
+  const hasThumbnail = width / fontScale >= MIN_THUMBNAIL_WINDOW_WIDTH;
   return (
     <ListRow
       accessibilityLabel={joinLabels([title, subtitle, translate(`editor.status.${status}`)])}
-      leading={<Thumbnail url={photoUrl} />}
+      leading={hasThumbnail && <Thumbnail url={photoUrl} />}
       title={title}
       subtitle={subtitle}
       trailing={<StatusBadge status={status} />}

@@ -19,9 +19,15 @@ interface VenueFieldProps {
 
 /** A bar in the guide or, without one, free text. */
 export function VenueField({ catalog }: VenueFieldProps): ReactNode {
-  const { control } = useFormContext<EventFormValues>();
+  const { control, clearErrors } = useFormContext<EventFormValues>();
   const { field, fieldState } = useController({ control, name: 'barId' });
   const summaries = useMemo(() => summariseBars(catalog), [catalog]);
+
+  function selectBar(barId: string): void {
+    clearErrors('venueText');
+    field.onChange(barId);
+  }
+
   return (
     <>
       <FormField label={translate('editor.events.venue')} errorMessage={fieldState.error?.message}>
@@ -32,7 +38,7 @@ export function VenueField({ catalog }: VenueFieldProps): ReactNode {
             searchPlaceholder={translate('editor.bars.search')}
             summaries={summaries}
             selectedId={field.value}
-            onSelect={field.onChange}
+            onSelect={selectBar}
           />
           {field.value !== null && (
             <ListRow
