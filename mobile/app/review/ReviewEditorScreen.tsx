@@ -55,13 +55,15 @@ export function ReviewEditorScreen({
     showToast('success', translate('reviews.form.saved'), message);
   }
 
-  function revealRatingError({ rating }: FieldErrors<ReviewFields>): void {
+  function scrollToFirstError({ rating }: FieldErrors<ReviewFields>): void {
     if (rating) {
       scrollRef.current?.scrollTo({ y: 0 });
+    } else {
+      scrollRef.current?.scrollToEnd();
     }
   }
 
-  const submit = useAsyncAction(() => handleSubmit(saveReview, revealRatingError)());
+  const submit = useAsyncAction(() => handleSubmit(saveReview, scrollToFirstError)());
 
   return (
     <Screen
