@@ -8,11 +8,11 @@ import { AUTH_SCHEMAS, type AuthMode, type AuthValues } from './authSchemas';
 import { CredentialFields } from './CredentialFields';
 import { GoogleSignIn } from './GoogleSignIn';
 import { useAuthSubtitle } from './useAuthSubtitle';
+import { useCompleteSignIn } from './useCompleteSignIn';
 import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextButton } from '../../components/TextButton';
 import { useAsyncAction } from '../../lib/hooks/useAsyncAction';
-import { usePerformIntent } from '../../lib/hooks/usePerformIntent';
 import { useRuntime } from '../../lib/hooks/useRuntime';
 import { translate } from '../../lib/i18n';
 import { getValidationMessage } from '../../lib/i18n/validationMessages';
@@ -24,7 +24,7 @@ const MODES: AuthMode[] = ['signIn', 'register'];
 export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>): ReactNode {
   const intent = route.params?.intent;
   const { account, services } = useRuntime();
-  const performIntent = usePerformIntent();
+  const completeSignIn = useCompleteSignIn(intent);
   const [mode, setMode] = useState<AuthMode>('signIn');
   const subtitle = useAuthSubtitle(mode, intent);
   const form = useForm<AuthValues>({
@@ -32,17 +32,6 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
     defaultValues: { displayName: '', email: '', password: '' },
   });
   const submission = useAsyncAction(form.handleSubmit(submitCredentials));
-
-  function completeSignIn(): void {
-    // Closing the screen during the request cancels the intent.
-    if (!navigation.isFocused()) {
-      return;
-    }
-    navigation.goBack();
-    if (intent !== undefined) {
-      performIntent(intent);
-    }
-  }
 
   async function submitCredentials({ displayName, ...credentials }: AuthValues): Promise<void> {
     Keyboard.dismiss();
@@ -59,12 +48,6 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
     setMode(nextMode);
   }
 
-  function openResetPassword(): void {
-    if (!submission.isRunning) {
-      navigation.navigate('ResetPassword', { email: form.getValues('email') });
-    }
-  }
-
   return (
     <AuthLayout title={translate(`auth.${mode}.title`)} subtitle={subtitle} dismissal="close">
       <SegmentedControl
@@ -78,7 +61,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
       {mode === 'signIn' && (
         <TextButton
           label={translate('auth.forgotPassword')}
-          onPress={openResetPassword}
+          onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
           style={styles.forgotPassword}
         />
       )}
