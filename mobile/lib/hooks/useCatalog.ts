@@ -1,23 +1,16 @@
 import type { Bar, CatalogCollection, Neighbourhood } from '@bramble/core';
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import { useIsOffline } from './useDevice';
+import { useLoadStatus, type LoadStatus } from './useLoadStatus';
 import { useAppStore } from './useRuntime';
 import type { CatalogItems } from '../api/catalog';
 import type { ItemMaps } from '../sync/catalog/catalog';
 
-/** "offline" and "error" occur only while nothing is cached. */
-export function useCatalogStatus(): 'ready' | 'loading' | 'offline' | 'error' {
+export function useCatalogStatus(): LoadStatus {
   const isLoaded = useAppStore('catalog', ({ fullFetchAt }) => fullFetchAt !== null);
-  const isFailing = useAppStore('connection', ({ serverStatus }) => serverStatus === 'failing');
-  const isOffline = useIsOffline();
-  if (isLoaded) {
-    return 'ready';
-  }
-  if (isOffline) {
-    return 'offline';
-  }
-  return isFailing ? 'error' : 'loading';
+  const hasFailed = useAppStore('connection', ({ serverStatus }) => serverStatus === 'failing');
+  return useLoadStatus({ isLoaded, hasFailed });
 }
 
 /** The published items of one collection, in no particular order. */
@@ -28,6 +21,14 @@ export function useCatalogItems<Name extends CatalogCollection>(name: Name): Cat
 
 export function useBar(barId: string | null): Bar | undefined {
   return useAppStore('catalog', ({ bars }) => (barId === null ? undefined : bars.get(barId)));
+}
+
+/** The published bars among barIds, in the same order. Changes to other bars do not re-render. */
+export function usePublishedBars(barIds: Iterable<string>): Bar[] {
+  return useAppStore(
+    'catalog',
+    useShallow(({ bars }) => [...barIds].flatMap((barId) => bars.get(barId) ?? [])),
+  );
 }
 
 export function useNeighbourhood(neighbourhoodId: string | null): Neighbourhood | undefined {

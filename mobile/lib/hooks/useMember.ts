@@ -2,6 +2,7 @@ import type { DistanceUnit, Preferences, Profile } from '@bramble/core';
 import { useCallback } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useLoadStatus, type LoadStatus } from './useLoadStatus';
 import { useAppStore, useRuntime } from './useRuntime';
 import { getGuestDistanceUnit } from '../stores/settingsStore';
 import type { Action, ActionTarget } from '../sync/queue/actions';
@@ -15,6 +16,13 @@ export function useUserId(): string | null {
 /** Null for a guest, and for a member whose data has not reached this phone yet. */
 export function useProfile(): Profile | null {
   return useAppStore('member', ({ data }) => data.profile);
+}
+
+/** Whether the signed-in member's data has reached this phone. */
+export function useMemberStatus(): LoadStatus {
+  const isLoaded = useProfile() !== null;
+  const hasFailed = useAppStore('connection', ({ hasMemberSyncFailed }) => hasMemberSyncFailed);
+  return useLoadStatus({ isLoaded, hasFailed });
 }
 
 /** Follows the profile, so a granted or revoked role shows without signing in again. */

@@ -7,9 +7,8 @@ import {
   type PlanResult,
 } from '@bramble/core';
 import { useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
-import { useCatalogStatus } from './useCatalog';
+import { useCatalogStatus, usePublishedBars } from './useCatalog';
 import { useAppStore, useRuntime } from './useRuntime';
 import { translate } from '../i18n';
 import { logError } from '../logging';
@@ -21,14 +20,6 @@ export interface NightPlan {
   /** The bars of request that are still published. */
   bars: Bar[];
   result: PlanResult;
-}
-
-/** The published bars among barIds, in the same order. Changes to other bars do not re-render. */
-export function usePublishedBars(barIds: Iterable<string>): Bar[] {
-  return useAppStore(
-    'catalog',
-    useShallow(({ bars }) => [...barIds].flatMap((barId) => bars.get(barId) ?? [])),
-  );
 }
 
 function buildNightPlan(request: PlanRequest, bars: Bar[]): NightPlan {

@@ -22,6 +22,8 @@ interface ConnectionState {
   isConnected: boolean;
   /** What the catalog sync has found. "failing" means that the server answers with errors. */
   serverStatus: 'reachable' | 'unreachable' | 'failing';
+  /** True from a failure of the member's sync until it is next connected. */
+  hasMemberSyncFailed: boolean;
 }
 
 export interface ClockState {
@@ -62,6 +64,11 @@ export interface AppContext {
   stores: Stores;
 }
 
+/** True when the phone has no connection, or has one that does not reach the server. */
+export function isOffline({ isConnected, serverStatus }: ConnectionState): boolean {
+  return !isConnected || serverStatus === 'unreachable';
+}
+
 export function readClock(): ClockState {
   const now = new Date();
   return { now, londonTime: getLondonTime(now) };
@@ -75,6 +82,7 @@ export function createStores(): Stores {
     connection: createStore<ConnectionState>(() => ({
       isConnected: true,
       serverStatus: 'reachable',
+      hasMemberSyncFailed: false,
     })),
     clock: createStore(readClock),
     location: createStore<LocationState>(() => ({

@@ -47,12 +47,12 @@ function expectMovedReminders({ notifications }: Services) {
   });
 }
 
-async function postponeByTwoHours(event: CatalogEvent) {
+async function postponeEvent(event: CatalogEvent, hourCount: number) {
   const editor = await createTestEditor();
   await editor.api.saveEvent(
     buildSaveEventRequest(event, {
-      startAt: addHours(event.startAt, 2),
-      endAt: addHours(event.endAt, 2),
+      startAt: addHours(event.startAt, hourCount),
+      endAt: addHours(event.endAt, hourCount),
     }),
   );
 }
@@ -81,7 +81,7 @@ test('a cancellation removes the reminders', async () => {
 test('a move from 19:00 to 21:00 and two syncs leave exactly two reminders at the new times', async () => {
   const { phone, event } = await launchWithReminders();
 
-  await postponeByTwoHours(event);
+  await postponeEvent(event, 2);
   await expectMovedReminders(phone);
   await restartApp(phone);
 
@@ -204,10 +204,34 @@ describe('runBackgroundSync while the app is closed', () => {
     await expectReminderIds(phone, []);
   });
 
+  test('removes the reminders of a user whom Auth has dropped', async () => {
+    const { phone } = await launchWithReminders();
+    screen.unmount();
+    await signOut(phone.firebase.auth);
+
+    await runBackgroundSync(phone);
+
+    await expectReminderIds(phone, []);
+  });
+
+  test('schedules the reminders of an ended event that is postponed', async () => {
+    const { phone, account } = await createMemberPhone();
+    const event = await createFollowedEvent(account.userId, {
+      id: 'event-1',
+      startAt: addHours(new Date(), -24),
+    });
+    await runBackgroundSync(phone);
+    await postponeEvent(event, 96);
+
+    await runBackgroundSync(phone);
+
+    await expectReminderIds(phone, BOTH_REMINDER_IDS);
+  });
+
   test('stores a time change, so that an offline launch keeps the new reminders', async () => {
     const { phone, event } = await launchWithReminders();
     screen.unmount();
-    await postponeByTwoHours(event);
+    await postponeEvent(event, 2);
 
     await runBackgroundSync(phone);
     phone.connectivity.setConnected(false);

@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { disableNetwork } from 'firebase/firestore';
 
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import {
+  fillField,
   launchApp,
   launchAsMember,
   pressButton,
@@ -10,10 +11,10 @@ import {
   waitForCache,
 } from '../../support/app';
 import { createBar, listDocuments } from '../../support/documents';
-import { adminAuth } from '../../support/emulators';
+import { adminAuth, createFirebaseClient } from '../../support/emulators';
 import { expectPins, FakeMapView } from '../../support/FakeMapView';
 import { createMemberPhone, createTestPhone, signInPhone } from '../../support/testPhone';
-import { createTestUser } from '../../support/testUsers';
+import { createTestEditor, createTestUser } from '../../support/testUsers';
 import { captureWarnings } from '../../support/warnings';
 
 function rejectWrite() {
@@ -149,7 +150,18 @@ describe('an account that is deleted on another phone', () => {
     expect(JSON.stringify(phone.storage.getEntries())).not.toContain(member.userId);
   });
 
-  test('is removed from an app that was closed at the time', async () => {
+  test('loses its cache when Auth drops the user at launch', async () => {
+    const { phone, member } = await launchWithSecondClient();
+
+    await restartApp({ ...phone, firebase: createFirebaseClient() });
+
+    await screen.findByText('You’ve been signed out');
+    await waitFor(() =>
+      expect(JSON.stringify(phone.storage.getEntries())).not.toContain(member.userId),
+    );
+  });
+
+  test('is removed from an app that reconnects with an unexpired ID token', async () => {
     const { phone, member } = await launchWithSecondClient();
     screen.unmount();
     await member.api.deleteAccount();
@@ -170,4 +182,21 @@ test('an interrupted account deletion is finished at the next launch', async () 
   await expect(adminAuth.getUser(account.userId)).rejects.toMatchObject({
     code: 'auth/user-not-found',
   });
+});
+
+test('the text of a review whose bar was archived meanwhile is offered in Profile', async () => {
+  const bar = await createBar();
+  const { phone } = await launchAsMember({ url: `bramble://bar/${bar.id}` });
+  phone.connectivity.setConnected(false);
+  await pressButton('Write review');
+  await userEvent.press(await screen.findByRole('radio', { name: /^4 stars/ }));
+  await fillField('What stood out?', 'Worth the stairs.');
+  await pressButton('Save review');
+  await (await createTestEditor()).api.archive({ collection: 'bars', id: bar.id });
+  phone.connectivity.setConnected(true);
+  await screen.findByText(/kept the draft/);
+
+  await restartApp(phone, { url: 'bramble://profile' });
+
+  expect(await screen.findByText('Worth the stairs.')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 export const notifications = {
   accountDeleted: 'Your account has been deleted',
+  signedOut: 'You’ve been signed out',
   reminder: {
     sameDay: 'Starts %{time}',
     laterDay: 'Starts %{time} on %{weekday}',

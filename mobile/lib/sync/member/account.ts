@@ -16,7 +16,7 @@ import { getErrorDetails, SignInOfflineError } from '../../api/errors';
 import { translate } from '../../i18n';
 import { unregisterDevice } from '../../notifications/deviceToken';
 import type { ProviderSignIn } from '../../services';
-import type { AppContext } from '../../stores';
+import { isOffline, type AppContext } from '../../stores';
 import { getGuestDistanceUnit } from '../../stores/settingsStore';
 import { showToast } from '../../toast';
 
@@ -44,7 +44,7 @@ export function createAccount(context: AppContext): Account {
   let runningDeletion: Promise<void> | null = null;
 
   function requireConnection(): void {
-    if (!stores.connection.getState().isConnected) {
+    if (isOffline(stores.connection.getState())) {
       throw new SignInOfflineError();
     }
   }
@@ -120,7 +120,7 @@ export function createAccount(context: AppContext): Account {
       await sendPasswordReset(firebase, email);
     },
     async signOut() {
-      if (stores.connection.getState().isConnected) {
+      if (!isOffline(stores.connection.getState())) {
         await unregisterDevice(services);
       }
       await endSession();

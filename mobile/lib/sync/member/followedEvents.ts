@@ -1,4 +1,4 @@
-import type { CatalogEvent } from '@bramble/core';
+import { DAY_MS, type CatalogEvent } from '@bramble/core';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { MemberData } from './memberData';
@@ -7,15 +7,18 @@ import { fetchCatalogItem } from '../../api/catalog';
 import type { AppContext } from '../../stores';
 import type { Catalog } from '../catalog/catalog';
 
-/** Returns whichever of the catalog's event and the member's copy the server wrote last. */
+/** A copy that says its event has ended may predate a postponement or a cancellation. */
+const REFETCH_PERIOD_AFTER_END_MS = 7 * DAY_MS;
+
+/** Returns whichever the server wrote last. A tie returns copy, so its identity is stable. */
 export function getNewerEvent(
-  catalogEvent: CatalogEvent | undefined,
+  event: CatalogEvent | undefined,
   copy: CatalogEvent | undefined,
 ): CatalogEvent | undefined {
-  if (catalogEvent === undefined || copy === undefined) {
-    return catalogEvent ?? copy;
+  if (event === undefined || copy === undefined) {
+    return event ?? copy;
   }
-  return copy.updatedAt >= catalogEvent.updatedAt ? copy : catalogEvent;
+  return copy.updatedAt >= event.updatedAt ? copy : event;
 }
 
 /** Returns the followed events whose details are on the phone, whatever their status. */
@@ -31,7 +34,7 @@ export function getFollowedEvents(
 
 /**
  * Brings the member's copies of followed events up to date. With a live catalog, only the events
- * that it lacks are fetched. Otherwise every event that has not ended is.
+ * that it lacks are fetched. Otherwise every recent and upcoming event is.
  */
 export async function refreshEventCopies(
   { services, stores }: AppContext,
@@ -46,18 +49,21 @@ export async function refreshEventCopies(
 
   function isUpToDate(event: CatalogEvent): boolean {
     const agreesWithCatalog = catalogEvents.has(event.id) === (event.status === 'published');
-    return event.endAt < new Date() || (isCatalogLive && agreesWithCatalog);
+    const isSettled = Date.now() - event.endAt.getTime() > REFETCH_PERIOD_AFTER_END_MS;
+    return isSettled || (isCatalogLive && agreesWithCatalog);
   }
 
-  const events = await Promise.all(
-    data.followedEvents.map(async ({ eventId }) => {
-      const event = knownEvents.get(eventId);
-      return event && isUpToDate(event)
-        ? event
-        : fetchCatalogItem(services.firebase, 'events', eventId);
-    }),
-  );
-  const eventCopies = events.filter((event) => event !== null);
+  async function loadEvent(eventId: string): Promise<CatalogEvent | undefined> {
+    const knownEvent = knownEvents.get(eventId);
+    if (knownEvent !== undefined && isUpToDate(knownEvent)) {
+      return knownEvent;
+    }
+    const fetchedEvent = await fetchCatalogItem(services.firebase, 'events', eventId);
+    return fetchedEvent === null ? undefined : getNewerEvent(fetchedEvent, knownEvent);
+  }
+
+  const events = await Promise.all(data.followedEvents.map(({ eventId }) => loadEvent(eventId)));
+  const eventCopies = events.filter((event) => event !== undefined);
   if (!shallow(eventCopies, data.eventCopies)) {
     await repository.updateServerData({ eventCopies });
   }

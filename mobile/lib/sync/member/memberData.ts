@@ -5,6 +5,7 @@ import {
   profileSchema,
   reviewSchema,
   savedBarSchema,
+  type Profile,
 } from '@bramble/core';
 import { z } from 'zod';
 
@@ -30,3 +31,14 @@ export const EMPTY_MEMBER_DATA: MemberData = {
   blockedUsers: [],
   ownReviews: [],
 };
+
+/**
+ * deleteAccount removes the profile before the Auth record. Retaining a profile that is marked for
+ * deletion makes the phone finish an interrupted run, where it would otherwise create a new profile.
+ */
+export function resolveProfile(
+  serverProfile: Profile | null,
+  { profile }: MemberData,
+): Profile | null {
+  return serverProfile ?? (profile?.deletionStartedAt ? profile : null);
+}

@@ -1,7 +1,7 @@
 import type { Profile } from '@bramble/core';
 
 import { refreshEventCopies } from './followedEvents';
-import type { MemberData } from './memberData';
+import { resolveProfile, type MemberData } from './memberData';
 import type { MemberRepository } from './memberRepository';
 import { subscribeToOwnReviews } from '../../api/reviews';
 import type { Observer } from '../../api/snapshots';
@@ -36,6 +36,7 @@ export function createMemberSync(
   function handleError(error: unknown): void {
     if (unsubscribe !== null) {
       logError('Member sync failed', error);
+      stores.connection.setState({ hasMemberSyncFailed: true });
       retryTimer.scheduleRetry();
     }
   }
@@ -47,9 +48,17 @@ export function createMemberSync(
     };
   }
 
-  function receiveProfile(profile: Profile | null): void {
+  /** The listener can miss the profile that handleProfile has just created. */
+  function retryWhileProfileIsMissing(): void {
+    if (unsubscribe !== null && repository.getRecord().serverData.profile === null) {
+      retryTimer.scheduleRetry();
+    }
+  }
+
+  function receiveProfile(serverProfile: Profile | null): void {
+    const profile = resolveProfile(serverProfile, repository.getRecord().serverData);
     void repository.updateServerData({ profile });
-    handleProfile(profile).catch(handleError);
+    handleProfile(profile).then(retryWhileProfileIsMissing, handleError);
   }
 
   const refreshCopiesSerially = createSerialRunner(async () => {
@@ -87,6 +96,7 @@ export function createMemberSync(
 
   return {
     connect() {
+      stores.connection.setState({ hasMemberSyncFailed: false });
       retryTimer.reset();
       resubscribe();
     },

@@ -1,9 +1,11 @@
 import { openMemberSession, type MemberSession, type ProfileHandlers } from './memberSession';
 import { getCurrentUserId, subscribeToAuth } from '../../api/auth';
 import { createSerialRunner } from '../../async/serialRunner';
+import { translate } from '../../i18n';
 import { runDetached } from '../../logging';
 import type { Unsubscribe } from '../../services';
 import type { AppContext } from '../../stores';
+import { showToast } from '../../toast';
 
 export interface SessionManager {
   /** Opens the session of the member who was signed in last, from storage alone. */
@@ -46,13 +48,18 @@ export function createSessionManager(
   const syncWithAuth = createSerialRunner(async () => {
     const userId = getCurrentUserId(services.firebase);
     const hasUserChanged = userId !== (session?.repository.userId ?? null);
+    const { isAuthRestored } = stores.startup.getState();
+    // At launch, Auth drops a user who was deleted or whose password changed, without saying which.
+    if (hasUserChanged && userId === null && !isAuthRestored) {
+      showToast('info', translate('notifications.signedOut'));
+    }
     if (hasUserChanged) {
       session?.close();
       await session?.repository.clearCache();
       stores.settings.setState({ lastUserId: userId });
       await openSession(userId);
     }
-    if (hasUserChanged || !stores.startup.getState().isAuthRestored) {
+    if (hasUserChanged || !isAuthRestored) {
       stores.startup.setState({ isAuthRestored: true });
       updateConnection();
     }
