@@ -1,5 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
 import type { BarResults } from './useBarResults';
@@ -8,10 +6,10 @@ import { useMapCardStyles } from './useMapCardStyles';
 import { Banner } from '../../components/Banner';
 import { BAR_THUMBNAIL_SIZE } from '../../components/bar/BarRow';
 import { Card } from '../../components/Card';
+import { LoadFailureBanner } from '../../components/LoadFailure';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useCatalogStatus } from '../../lib/hooks/useCatalog';
 import { useRefresh } from '../../lib/hooks/useRefresh';
-import { translate } from '../../lib/i18n';
 
 interface MapNoticeProps {
   results: BarResults;
@@ -34,14 +32,5 @@ export function MapNotice({ results }: MapNoticeProps): ReactNode {
       </Card>
     );
   }
-  return (
-    <Banner
-      icon={status === 'offline' ? WifiOff : TriangleAlert}
-      iconColor="warning"
-      title={translate(`common.${status}State.title`)}
-      message={translate(`common.${status}State.message`)}
-      action={{ label: translate('common.retry'), onPress: refresh }}
-      style={styles.card}
-    />
-  );
+  return <LoadFailureBanner cause={status} onRetry={refresh} style={styles.card} />;
 }

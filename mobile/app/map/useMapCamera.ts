@@ -13,8 +13,8 @@ interface MapFocus {
   camera: MapCamera;
 }
 
-function buildCamera({ lat, lng }: LatLng, zoomLevel: number): MapCamera {
-  return { centre: { lat, lng }, zoomLevel };
+function buildAnimatedCamera({ lat, lng }: LatLng, zoomLevel: number): MapCamera {
+  return { centre: { lat, lng }, zoomLevel, isAnimated: true };
 }
 
 function getMapFocus(
@@ -26,20 +26,23 @@ function getMapFocus(
   if (outcode !== null) {
     return {
       key: `outcode:${outcode.outcode}`,
-      camera: buildCamera(outcode, ZOOM_LEVELS.district),
+      camera: buildAnimatedCamera(outcode, ZOOM_LEVELS.district),
     };
   }
   if (criteria.query.trim() !== '' && firstBar !== undefined) {
-    return { key: `bar:${firstBar.id}`, camera: buildCamera(firstBar, ZOOM_LEVELS.street) };
+    return { key: `bar:${firstBar.id}`, camera: buildAnimatedCamera(firstBar, ZOOM_LEVELS.street) };
   }
   if (neighbourhood !== undefined) {
     const { id, boundsNE, boundsSW } = neighbourhood;
     return { key: `neighbourhood:${id}`, camera: { bounds: { boundsNE, boundsSW } } };
   }
   if (userPosition !== null) {
-    return { key: 'user', camera: buildCamera(userPosition, ZOOM_LEVELS.street) };
+    return { key: 'user', camera: { centre: userPosition, zoomLevel: ZOOM_LEVELS.street } };
   }
-  return { key: 'centralLondon', camera: buildCamera(CENTRAL_LONDON, ZOOM_LEVELS.centralLondon) };
+  return {
+    key: 'centralLondon',
+    camera: { centre: CENTRAL_LONDON, zoomLevel: ZOOM_LEVELS.centralLondon },
+  };
 }
 
 /** The camera follows the search. A later position fix or a catalog change does not move it. */
@@ -57,6 +60,9 @@ export function useMapCamera(results: BarResults): {
   return {
     camera: appliedFocus.camera,
     centreCamera: (position) =>
-      setAppliedFocus({ key: focus.key, camera: buildCamera(position, ZOOM_LEVELS.street) }),
+      setAppliedFocus({
+        key: focus.key,
+        camera: buildAnimatedCamera(position, ZOOM_LEVELS.street),
+      }),
   };
 }

@@ -14,10 +14,10 @@ export async function requestNotificationPermission({
   stores.notifications.setState({ permission: await services.notifications.requestPermission() });
 }
 
-/** Prompts for the permission, or opens the system settings once the user has refused it. */
+/** Prompts for the permission, or opens the system settings when the app may no longer ask. */
 export function enableNotifications(context: AppContext): Promise<void> {
-  const isUndetermined = context.stores.notifications.getState().permission === 'undetermined';
-  return isUndetermined
-    ? requestNotificationPermission(context)
-    : context.services.system.openSettings();
+  const isBlocked = context.stores.notifications.getState().permission === 'blocked';
+  return isBlocked
+    ? context.services.system.openSettings()
+    : requestNotificationPermission(context);
 }

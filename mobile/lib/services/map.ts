@@ -8,7 +8,10 @@ export interface MapPin extends LatLng {
 }
 
 /** zoomLevel is on Mapbox's scale, whose tiles are 512 px. */
-export type MapCamera = { centre: LatLng; zoomLevel: number } | { bounds: Bounds };
+export type MapCamera = ({ centre: LatLng; zoomLevel: number } | { bounds: Bounds }) & {
+  /** Set only for a move made while the map is on screen: iOS cancels other animations. */
+  isAnimated?: boolean;
+};
 
 export interface MapViewport extends Bounds {
   centre: LatLng;
@@ -24,7 +27,7 @@ export interface MapViewProps {
   accessibilityLabel: string;
   /** The map moves whenever this is a new object; in between, the user pans freely. */
   camera: MapCamera;
-  /** The camera target, the logo and the attribution stay inside these insets. */
+  /** The camera's bounds, the logo and the attribution stay inside these insets. */
   insets?: MapInsets;
   /** Clustered when zoomed out. */
   pins?: MapPin[];

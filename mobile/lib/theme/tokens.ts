@@ -15,7 +15,8 @@ export const fonts = {
 };
 
 export const typography = {
-  title: { fontFamily: fonts.display, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
+  // A shorter line clips the accents of Poppins capitals on iOS.
+  title: { fontFamily: fonts.display, fontSize: 28, lineHeight: 38, letterSpacing: -0.4 },
   heading: { fontFamily: fonts.display, fontSize: 19, lineHeight: 26, letterSpacing: -0.2 },
   subheading: { fontFamily: fonts.display, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.body, fontSize: 15, lineHeight: 22 },

@@ -81,7 +81,7 @@ describe('without the notification permission', () => {
   }
 
   test('the banner opens the system settings after a refusal', async () => {
-    const phone = await launchWithPermission('denied');
+    const phone = await launchWithPermission('blocked');
 
     await pressButton('Open Settings');
 
@@ -97,7 +97,7 @@ describe('without the notification permission', () => {
   });
 
   test('the toggles stay editable', async () => {
-    const phone = await launchWithPermission('denied');
+    const phone = await launchWithPermission('blocked');
 
     await turnOffSwitch('New events');
 

@@ -42,10 +42,11 @@ export function MapboxMapView({
 
   // Camera's own props would also move the map on a change of insets, and ignore an equal target.
   function moveCamera(nextCamera: MapCamera): void {
+    const isAnimated = nextCamera.isAnimated && !isMotionReduced;
     cameraRef.current?.setCamera({
       ...buildCameraStop(nextCamera, insets),
-      animationMode: isMotionReduced ? 'none' : 'easeTo',
-      animationDuration: isMotionReduced ? 0 : CAMERA_ANIMATION_MS,
+      animationMode: isAnimated ? 'easeTo' : 'none',
+      animationDuration: isAnimated ? CAMERA_ANIMATION_MS : 0,
     });
   }
   const handleCameraChange = useEffectEvent(moveCamera);
@@ -53,7 +54,7 @@ export function MapboxMapView({
 
   function handleSelectedPinPress(pin: MapPin): void {
     // Zooming in uncovers the pins and clusters under the tile.
-    moveCamera({ centre: pin, zoomLevel: ZOOM_LEVELS.building });
+    moveCamera({ centre: pin, zoomLevel: ZOOM_LEVELS.building, isAnimated: true });
     onPinsPress?.(getCoincidentPinIds(pin, pins));
   }
 
@@ -86,7 +87,7 @@ export function MapboxMapView({
         pins={pins}
         selectedPinId={selectedPin?.id}
         onPinsPress={onPinsPress}
-        onClusterExpand={moveCamera}
+        onClusterExpand={(clusterCamera) => moveCamera({ ...clusterCamera, isAnimated: true })}
       />
       {routeStops && <RouteLayers stops={routeStops} />}
       {selectedPin && (

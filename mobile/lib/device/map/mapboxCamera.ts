@@ -4,19 +4,27 @@ import { fromPosition, toPosition } from './mapFeatures';
 import { BOUNDS_MARGIN_POINTS } from './mapOptions';
 import type { MapCamera, MapInsets, MapViewport } from '../../services';
 
+const NO_PADDING = { paddingTop: 0, paddingBottom: 0, paddingLeft: 0, paddingRight: 0 };
+
 export function buildCameraStop(camera: MapCamera, insets: MapInsets): CameraStop {
-  const margin = 'bounds' in camera ? BOUNDS_MARGIN_POINTS : 0;
-  const padding = {
-    paddingTop: insets.top + margin,
-    paddingBottom: insets.bottom + margin,
-    paddingLeft: margin,
-    paddingRight: margin,
-  };
-  if ('bounds' in camera) {
-    const { boundsNE, boundsSW } = camera.bounds;
-    return { bounds: { ne: toPosition(boundsNE), sw: toPosition(boundsSW) }, padding };
+  if ('centre' in camera) {
+    // Mapbox retains the padding of a centred stop, and would add it to the next bounds fit.
+    return {
+      centerCoordinate: toPosition(camera.centre),
+      zoomLevel: camera.zoomLevel,
+      padding: NO_PADDING,
+    };
   }
-  return { centerCoordinate: toPosition(camera.centre), zoomLevel: camera.zoomLevel, padding };
+  const { boundsNE, boundsSW } = camera.bounds;
+  return {
+    bounds: { ne: toPosition(boundsNE), sw: toPosition(boundsSW) },
+    padding: {
+      paddingTop: insets.top + BOUNDS_MARGIN_POINTS,
+      paddingBottom: insets.bottom + BOUNDS_MARGIN_POINTS,
+      paddingLeft: BOUNDS_MARGIN_POINTS,
+      paddingRight: BOUNDS_MARGIN_POINTS,
+    },
+  };
 }
 
 export function toViewport({ properties }: MapState): MapViewport {
