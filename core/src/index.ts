@@ -1,7 +1,7 @@
 export { EMPTY_BAR_FILTERS, type BarFilters } from './bars/filters';
 export * from './bars/findBars';
 export * from './bars/openStatus';
-export { createBarSearch, type BarSearch } from './bars/search';
+export { createBarSearch } from './bars/search';
 export * from './bars/sortBars';
 export * from './bars/tags';
 export * from './events/calendar';
@@ -15,7 +15,6 @@ export * from './geo/bounds';
 export * from './geo/distance';
 export * from './geo/london';
 export { findOutcode, findOutcodeOfPrefix, type Outcode } from './geo/postcodes';
-export type { HoursConflict } from './plan/hoursConflict';
 export * from './plan/planRequest';
 export * from './plan/planRoute';
 export * from './reviews/ratings';

@@ -9,7 +9,7 @@ import {
   type TextVariant,
 } from '../lib/theme';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';

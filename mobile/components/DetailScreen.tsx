@@ -84,7 +84,7 @@ export function DetailScreen({
             </AppText>
           )}
         </View>
-        <OfflineLabel />
+        {!isCollapsed && <OfflineLabel />}
         {renderActions?.(buttonVariant)}
       </View>
       {renderContent({

@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ConfirmSheet } from './ConfirmSheet';
 import { translate } from '../lib/i18n';
@@ -14,10 +13,7 @@ export function DiscardGuard({ hasUnsavedChanges }: DiscardGuardProps): ReactNod
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
 
   if (blockedAction === null) {
     return null;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 import { translate } from '../lib/i18n';
 
 export interface FormFieldProps {
@@ -28,11 +29,7 @@ export function FormField({
         {isOptional && <AppText color="textSecondary"> {translate('common.optional')}</AppText>}
       </AppText>
       {children}
-      {errorMessage !== undefined && (
-        <AppText role="alert" variant="caption" color="error">
-          {errorMessage}
-        </AppText>
-      )}
+      {errorMessage !== undefined && <ErrorText message={errorMessage} />}
       {errorMessage === undefined && hint !== undefined && (
         <AppText variant="caption" color="textSecondary">
           {hint}

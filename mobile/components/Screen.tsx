@@ -1,8 +1,9 @@
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenFooter } from './ScreenFooter';
+import { useScrollToFocusedInput } from '../lib/hooks/useScrollToFocusedInput';
 import { createThemedStyles, spacing } from '../lib/theme';
 
 interface ScreenProps {
@@ -12,7 +13,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** "scroll" adds a padded scroll view. "fill" is for content that scrolls itself. */
   layout: 'scroll' | 'fill';
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -20,18 +21,28 @@ interface ScreenProps {
 export function Screen({ header, footer, layout, scrollRef, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const ownScrollRef = useRef<ScrollView>(null);
+  const contentRef = useScrollToFocusedInput(scrollRef ?? ownScrollRef);
   const paddingBottom = spacing.xl + (footer ? 0 : insets.bottom);
+  // The keyboard covers the home indicator, so it may also cover the footer's safe-area padding.
+  const keyboardOffset = footer ? Math.min(spacing.md - insets.bottom, 0) : 0;
   return (
     // Android needs "padding" too: an edge-to-edge window does not resize for the keyboard.
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       {header}
       {layout === 'scroll' ? (
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
-        >
-          {children}
+        <ScrollView ref={scrollRef ?? ownScrollRef} keyboardShouldPersistTaps="handled">
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.scrollContent, { paddingBottom }]}
+          >
+            {children}
+          </View>
         </ScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>

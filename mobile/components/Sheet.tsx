@@ -1,6 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,6 +44,10 @@ export function Sheet({
     marginTop: insets.top + spacing.xl,
     paddingBottom: Math.max(insets.bottom, spacing.lg),
   };
+
+  // A keyboard that is already open would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}

@@ -39,6 +39,8 @@ export function TextField({
         {icon && <Icon icon={icon} color="textSecondary" />}
         <AppTextInput
           aria-label={label}
+          // iOS moves a multiline input above the keyboard only when it does not scroll itself.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);
@@ -74,7 +76,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fullWidthInput: { paddingRight: 14 },
   multilineInput: {
     minHeight: 150,
-    maxHeight: 220,
     paddingVertical: spacing.md,
     lineHeight: 22,
     textAlignVertical: 'top',

@@ -14,7 +14,7 @@ export function getBoundsOfPoints(points: readonly LatLng[]): Bounds | null {
   };
 }
 
-export function getBoundsCentre({ boundsNE, boundsSW }: Bounds): LatLng {
+function getBoundsCentre({ boundsNE, boundsSW }: Bounds): LatLng {
   return { lat: (boundsNE.lat + boundsSW.lat) / 2, lng: (boundsNE.lng + boundsSW.lng) / 2 };
 }
 

@@ -4,7 +4,7 @@ import { catalogItemShape, saveRequestShape } from './catalog';
 import { httpUrlSchema, idSchema, instantSchema, londonLatLngSchema } from './common';
 import { tagIssue } from './issues';
 
-export const MAX_BAR_TAGS = 12;
+const MAX_BAR_TAGS = 12;
 export const MAX_BAR_PHOTOS = 8;
 const MAX_HOURS_ENTRIES = 28;
 

@@ -5,7 +5,7 @@ import { tagIssue } from './issues';
 import { avatarUrlSchema, displayNameSchema } from './profile';
 import { getLondonTime } from '../time/londonTime';
 
-export const MAX_RATING = 5;
+const MAX_RATING = 5;
 export const MAX_REVIEW_LENGTH = 1000;
 
 /** The fields of a review that its author sets. */

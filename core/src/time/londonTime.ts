@@ -52,6 +52,11 @@ export function getLondonInstant(date: string, minuteOfDay: number): Date {
   return firstOccurrence ?? new Date(instant.getTime() + HOUR_MS);
 }
 
+/** Stands for date where an instant is required: noon is furthest from both adjacent dates. */
+export function getLondonNoon(date: string): Date {
+  return getLondonInstant(date, 12 * MINUTES_PER_HOUR);
+}
+
 /** Returns London's wall-clock time at instant as "HH:mm". */
 export function formatLondonTime(instant: Date): string {
   return formatTime(getLondonTime(instant).minuteOfDay);

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 import { AppText } from '../../components/AppText';
 import { Gradient } from '../../components/Gradient';
 import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
 import { OfflineLabel } from '../../components/OfflineLabel';
+import { useScrollToFocusedInput } from '../../lib/hooks/useScrollToFocusedInput';
 import { translate } from '../../lib/i18n';
 import { createThemedStyles, radii, spacing } from '../../lib/theme';
 
@@ -28,7 +28,8 @@ export function AuthLayout({ title, subtitle, dismissal, children }: AuthLayoutP
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { scrollRef, contentRef } = useScrollToFocusedInput();
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useScrollToFocusedInput(scrollRef);
   const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT_PT);
 
   return (

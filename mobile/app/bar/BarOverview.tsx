@@ -57,6 +57,7 @@ export function BarOverview({ bar }: BarOverviewProps): ReactNode {
           {bar.name}
         </AppText>
         <RatingLine
+          isFocusable
           totals={bar}
           details={[neighbourhoodName, formatPriceLevel(bar.priceLevel), distanceText]}
           variant="body"

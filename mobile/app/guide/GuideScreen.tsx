@@ -13,8 +13,7 @@ import { LoadFailure } from '../../components/LoadFailure';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TabHeader } from '../../components/TabHeader';
-import { useIsOffline } from '../../lib/hooks/useDevice';
-import { useProfile, useUserId } from '../../lib/hooks/useMember';
+import { useMemberStatus, useProfile, useUserId } from '../../lib/hooks/useMember';
 import { useRefresh } from '../../lib/hooks/useRefresh';
 import { translate } from '../../lib/i18n';
 import { spacing } from '../../lib/theme';
@@ -42,10 +41,10 @@ function GuestState({ segment }: SegmentProps): ReactNode {
 
 /** The state of a member whose data has not reached this phone yet. */
 function UncachedState({ segment }: SegmentProps): ReactNode {
-  const isOffline = useIsOffline();
+  const status = useMemberStatus();
   const { isRefreshing, refresh } = useRefresh();
-  if (isOffline && !isRefreshing) {
-    return <LoadFailure cause="offline" onRetry={refresh} />;
+  if ((status === 'offline' || status === 'error') && !isRefreshing) {
+    return <LoadFailure cause={status} onRetry={refresh} />;
   }
   return segment === 'savedBars' ? <SavedBarsSkeleton /> : <EventListSkeleton />;
 }

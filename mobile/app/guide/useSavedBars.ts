@@ -1,6 +1,6 @@
 import type { Bar } from '@bramble/core';
 
-import { usePublishedBars } from '../../lib/hooks/useNightPlan';
+import { usePublishedBars } from '../../lib/hooks/useCatalog';
 import { useAppStore } from '../../lib/hooks/useRuntime';
 
 /** The member's saved bars that are published, most recently saved first. */

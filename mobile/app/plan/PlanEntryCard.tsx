@@ -10,9 +10,10 @@ import { AppText } from '../../components/AppText';
 import { Gradient } from '../../components/Gradient';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { usePublishedBars } from '../../lib/hooks/useCatalog';
 import { useClock } from '../../lib/hooks/useDevice';
 import { useSavedBarIds } from '../../lib/hooks/useMember';
-import { useNightPlan, usePublishedBars } from '../../lib/hooks/useNightPlan';
+import { useNightPlan } from '../../lib/hooks/useNightPlan';
 import { joinDetails, joinLabels, translate } from '../../lib/i18n';
 import { radii, spacing } from '../../lib/theme';
 

@@ -20,7 +20,7 @@ export function ProblemCard({ photoUrl, title, message, children }: ProblemCardP
     <Card style={styles.card}>
       <Photo url={photoUrl} style={styles.photo} />
       <View style={styles.body}>
-        <AppText role="heading" aria-live="polite" variant="heading">
+        <AppText role="heading" accessibilityLiveRegion="polite" variant="heading">
           {title}
         </AppText>
         <AppText color="textSecondary" style={styles.message}>

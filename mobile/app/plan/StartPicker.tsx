@@ -1,9 +1,9 @@
 import {
   getLondonInstant,
+  getLondonNoon,
   getLondonTime,
   getNightDate,
   getPlanStartAt,
-  MINUTES_PER_HOUR,
   type PlanStart,
 } from '@bramble/core';
 import type { ReactNode } from 'react';
@@ -12,8 +12,6 @@ import { useClock } from '../../lib/hooks/useDevice';
 import { useServices } from '../../lib/hooks/useRuntime';
 import { translate } from '../../lib/i18n';
 import type { DateTimePickerProps } from '../../lib/services';
-
-const NOON_MINUTE = 12 * MINUTES_PER_HOUR;
 
 interface StartPickerProps extends Pick<DateTimePickerProps, 'mode'> {
   start: PlanStart;
@@ -37,7 +35,7 @@ export function StartPicker({ mode, start, onChange, onClose }: StartPickerProps
     <DateTimePicker
       mode={mode}
       title={translate(`plan.form.${mode}`)}
-      value={isDateMode ? getLondonInstant(start.date, NOON_MINUTE) : getPlanStartAt(start)}
+      value={isDateMode ? getLondonNoon(start.date) : getPlanStartAt(start)}
       minimumDate={isDateMode ? getLondonInstant(getNightDate(londonTime), 0) : undefined}
       onConfirm={handleConfirm}
       onCancel={onClose}

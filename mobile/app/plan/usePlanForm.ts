@@ -11,9 +11,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
+import { usePublishedBars } from '../../lib/hooks/useCatalog';
 import { useClock, useUserPosition } from '../../lib/hooks/useDevice';
 import { useSavedBarIds } from '../../lib/hooks/useMember';
-import { omitBar, useNightPlan, usePublishedBars } from '../../lib/hooks/useNightPlan';
+import { omitBar, useNightPlan } from '../../lib/hooks/useNightPlan';
 import { translate } from '../../lib/i18n';
 import { getValidationMessage } from '../../lib/i18n/validationMessages';
 import { showToast } from '../../lib/toast';

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import House from 'lucide-react-native/icons/house';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { FormField } from '../../components/FormField';
@@ -49,11 +49,6 @@ export function HomeNeighbourhoodField({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = translate('profile.edit.home');
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   function selectNeighbourhood(selectedId: string | null): void {
     setIsSheetOpen(false);
     onChange(selectedId);
@@ -66,7 +61,7 @@ export function HomeNeighbourhoodField({
           icon={House}
           title={selectedName}
           accessibilityLabel={joinLabels([label, selectedName])}
-          onPress={openSheet}
+          onPress={() => setIsSheetOpen(true)}
         />
       </Card>
       {isSheetOpen && (

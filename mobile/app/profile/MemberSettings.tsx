@@ -1,4 +1,3 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,28 +5,19 @@ import { DistanceUnitSetting } from './DistanceUnitSetting';
 import { NotificationSettings } from './NotificationSettings';
 import { PendingOverlay } from './PendingOverlay';
 import { ProfileSummary, SUMMARY_AVATAR_SIZE_PT } from './ProfileSummary';
-import { Banner } from '../../components/Banner';
+import { LoadFailureBanner } from '../../components/LoadFailure';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { useIsOffline } from '../../lib/hooks/useDevice';
-import { useProfile, useUpdatePreference } from '../../lib/hooks/useMember';
+import { useMemberStatus, useProfile, useUpdatePreference } from '../../lib/hooks/useMember';
 import { useRefresh } from '../../lib/hooks/useRefresh';
-import { translate } from '../../lib/i18n';
 import { radii, spacing } from '../../lib/theme';
+import { UnlistedBarDrafts } from '../review/UnlistedBarDrafts';
 
 /** The state of a member whose profile has not reached this phone yet. */
 function UncachedState(): ReactNode {
-  const isOffline = useIsOffline();
+  const status = useMemberStatus();
   const { isRefreshing, refresh } = useRefresh();
-  if (isOffline && !isRefreshing) {
-    return (
-      <Banner
-        icon={WifiOff}
-        iconColor="warning"
-        title={translate('common.offlineState.title')}
-        message={translate('common.offlineState.message')}
-        action={{ label: translate('common.retry'), onPress: refresh }}
-      />
-    );
+  if ((status === 'offline' || status === 'error') && !isRefreshing) {
+    return <LoadFailureBanner cause={status} onRetry={refresh} />;
   }
   return (
     <Skeleton style={styles.skeleton}>
@@ -55,6 +45,7 @@ export function MemberSettings(): ReactNode {
   return (
     <>
       <ProfileSummary profile={profile} />
+      <UnlistedBarDrafts />
       <PendingOverlay fields={['distanceUnit']}>
         <DistanceUnitSetting onChange={(unit) => updatePreference('distanceUnit', unit)} />
       </PendingOverlay>

@@ -17,7 +17,7 @@ export function NotificationPermissionBanner(): ReactNode {
     return null;
   }
   const label = translate(
-    permission === 'undetermined' ? 'profile.notifications.off.action' : 'common.openSettings',
+    permission === 'blocked' ? 'common.openSettings' : 'profile.notifications.off.action',
   );
   return (
     <Banner

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getRatingWord } from './getRatingWord';
 import { AppText } from '../../components/AppText';
+import { ErrorText } from '../../components/ErrorText';
 import { RATINGS } from '../../components/review/Stars';
 import { Touchable } from '../../components/Touchable';
 import { playLightHaptic } from '../../lib/device/haptics';
@@ -29,9 +30,12 @@ function RatingCaption({ rating, isInvalid }: RatingCaptionProps): ReactNode {
   }
   if (isInvalid) {
     return (
-      <AppText role="alert" color="error" align="center" style={styles.prompt}>
-        {translate('reviews.form.ratingRequired')}
-      </AppText>
+      <ErrorText
+        message={translate('reviews.form.ratingRequired')}
+        variant="body"
+        align="center"
+        style={styles.prompt}
+      />
     );
   }
   return (

@@ -1,7 +1,7 @@
 import type { ReviewFields } from '@bramble/core';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { Keyboard, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { RatingField } from './RatingField';
 import { ReviewedBarCard } from './ReviewedBarCard';
@@ -30,7 +30,6 @@ export function ReviewEditorScreen({
   const enqueueAction = useEnqueueAction();
   const { control, handleSubmit, formState } = useReviewForm(barId);
   const scrollRef = useRef<ScrollView>(null);
-  const [textFieldOffset, setTextFieldOffset] = useState(0);
   const [isSaved, setIsSaved] = useState(false);
 
   // The screen closes after a render, so that DiscardGuard is already disabled.
@@ -39,14 +38,6 @@ export function ReviewEditorScreen({
       navigation.goBack();
     }
   }, [isSaved, navigation]);
-
-  // The system reveals only the caret's line, which leaves the rest of the field covered.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollTo({ y: textFieldOffset }),
-    );
-    return () => subscription.remove();
-  }, [textFieldOffset]);
 
   function saveReview(review: ReviewFields): void {
     enqueueAction({ type: 'saveReview', review });
@@ -81,10 +72,7 @@ export function ReviewEditorScreen({
       {/* The form outlives a bar that is archived meanwhile, so that the text is not lost. */}
       {bar && <ReviewedBarCard bar={bar} />}
       <RatingField control={control} />
-      <ReviewTextField
-        control={control}
-        onLayout={({ nativeEvent }) => setTextFieldOffset(nativeEvent.layout.y)}
-      />
+      <ReviewTextField control={control} />
       <VisitDateField control={control} />
       <DiscardGuard hasUnsavedChanges={formState.isDirty && !isSaved} />
     </Screen>

@@ -1,22 +1,22 @@
 import { MAX_REVIEW_LENGTH, type ReviewFields } from '@bramble/core';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { FormTextField } from '../../components/FormTextField';
 import { translate } from '../../lib/i18n';
 import { spacing } from '../../lib/theme';
 
-interface ReviewTextFieldProps extends Pick<ViewProps, 'onLayout'> {
+interface ReviewTextFieldProps {
   control: Control<ReviewFields>;
 }
 
-export function ReviewTextField({ control, onLayout }: ReviewTextFieldProps): ReactNode {
+export function ReviewTextField({ control }: ReviewTextFieldProps): ReactNode {
   const { length } = useWatch({ control, name: 'text' });
   const counterValues = { length, limit: MAX_REVIEW_LENGTH };
   return (
-    <View onLayout={onLayout} style={styles.field}>
+    <View style={styles.field}>
       {/* No maxLength, which would silently truncate pasted text. */}
       <FormTextField
         control={control}

@@ -1,24 +1,16 @@
-import {
-  getLondonInstant,
-  getLondonTime,
-  MINUTES_PER_HOUR,
-  type ReviewFields,
-} from '@bramble/core';
+import { getLondonNoon, getLondonTime, type ReviewFields } from '@bramble/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ErrorText } from '../../components/ErrorText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { formatVisitDate } from '../../components/review/formatVisitDate';
 import { useClock } from '../../lib/hooks/useDevice';
 import { useServices } from '../../lib/hooks/useRuntime';
 import { translate } from '../../lib/i18n';
-
-/** The picker takes instants, and noon is the furthest from both adjacent dates. */
-const NOON_MINUTE_OF_DAY = 12 * MINUTES_PER_HOUR;
 
 interface VisitDateFieldProps {
   control: Control<ReviewFields>;
@@ -50,17 +42,13 @@ export function VisitDateField({ control }: VisitDateFieldProps): ReactNode {
           onPress={openPicker}
         />
       </ListGroup>
-      {fieldState.error && (
-        <AppText role="alert" variant="caption" color="error">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      {fieldState.error?.message !== undefined && <ErrorText message={fieldState.error.message} />}
       {isPickerOpen && (
         <DateTimePicker
           mode="date"
           title={translate('reviews.form.visitDatePicker')}
-          value={getLondonInstant(field.value, NOON_MINUTE_OF_DAY)}
-          maximumDate={getLondonInstant(today, NOON_MINUTE_OF_DAY)}
+          value={getLondonNoon(field.value)}
+          maximumDate={getLondonNoon(today)}
           onConfirm={selectDate}
           onCancel={() => setIsPickerOpen(false)}
         />

@@ -46,7 +46,7 @@ export const BarRow = memo(function BarRow({ bar, onPress }: BarRowProps): React
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>
             {joinDetails([neighbourhoodName, formatPriceLevel(bar.priceLevel), bar.tags[0]])}
           </AppText>
-          <RatingLine totals={bar} details={[distanceText]} variant="caption" />
+          <RatingLine totals={bar} details={[distanceText]} variant="caption" isFocusable={false} />
           <OpenStatusText status={openStatus} variant="caption" />
         </View>
       </Touchable>

@@ -14,15 +14,17 @@ interface RatingLineProps {
   /** Shown after the rating. */
   details: (string | null | undefined)[];
   variant: 'body' | 'caption';
+  /** False inside a row whose own label includes the rating. */
+  isFocusable: boolean;
 }
 
 /** One line such as "★ 4.7 (128) · 0.1 mi". */
-export function RatingLine({ totals, details, variant }: RatingLineProps): ReactNode {
+export function RatingLine({ totals, details, variant, isFocusable }: RatingLineProps): ReactNode {
   const average = getAverageRating(totals);
   const countText = average === null ? translate('bar.noRatings') : `(${totals.ratingCount})`;
   return (
     <View
-      accessible
+      accessible={isFocusable}
       aria-label={joinLabels([describeRating(totals), ...details])}
       style={styles.line}
     >
