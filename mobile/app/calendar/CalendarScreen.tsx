@@ -17,7 +17,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useRefresh } from '../../lib/hooks/useRefresh';
 import { translate } from '../../lib/i18n';
-import { formatEventDate } from '../../lib/i18n/events';
+import { formatDate } from '../../lib/i18n/dates';
 import { createThemedStyles, sizes, spacing } from '../../lib/theme';
 
 export function CalendarScreen(): ReactNode {
@@ -34,7 +34,7 @@ export function CalendarScreen(): ReactNode {
       <MonthPager calendar={calendar} />
       <View style={styles.dayHeader}>
         <SectionHeader
-          title={formatEventDate(selectedDate, 'long', query.today)}
+          title={formatDate(selectedDate, 'long', query.today)}
           detail={translate('events.count', { count: events.length })}
         />
       </View>

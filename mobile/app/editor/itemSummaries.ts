@@ -1,14 +1,13 @@
 import {
   compareStrings,
-  getEventPhase,
   normaliseText,
+  splitEventsByEnd,
   type CatalogCollection,
-  type CatalogEvent,
 } from '@bramble/core';
 
-import { formatEventDate } from './formatEventDate';
 import type { CatalogItems, CatalogLists } from '../../lib/api/catalog';
 import { joinDetails, translate } from '../../lib/i18n';
+import { formatLondonDate } from '../../lib/i18n/dates';
 
 export type ItemStatus = CatalogItems[CatalogCollection]['status'];
 
@@ -28,15 +27,6 @@ function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
     .map(({ item }) => item);
 }
 
-/** Events that have not ended, soonest first, then past events, latest first. */
-function sortEvents(events: CatalogEvent[], now: Date): CatalogEvent[] {
-  const sortedEvents = [...events].sort((a, b) => a.startAt.getTime() - b.startAt.getTime());
-  return [
-    ...sortedEvents.filter((event) => getEventPhase(event, now) !== 'ended'),
-    ...sortedEvents.filter((event) => getEventPhase(event, now) === 'ended').reverse(),
-  ];
-}
-
 function indexNamesById(items: { id: string; name: string }[]): Map<string | null, string> {
   return new Map(items.map(({ id, name }) => [id, name]));
 }
@@ -54,12 +44,13 @@ export function summariseBars({ bars, neighbourhoods }: CatalogLists): ItemSumma
 
 export function summariseEvents({ events, bars }: CatalogLists): ItemSummary[] {
   const barNames = indexNamesById(bars);
-  return sortEvents(events, new Date()).map((event) => ({
+  const { upcoming, past } = splitEventsByEnd(events, new Date());
+  return [...upcoming, ...past].map((event) => ({
     id: event.id,
     status: event.status,
     title: event.title,
     subtitle: joinDetails([
-      formatEventDate(event.startAt),
+      formatLondonDate(event.startAt),
       barNames.get(event.barId) ?? event.venueText,
     ]),
     photoUrl: event.imageUrl,

@@ -17,7 +17,7 @@ import { useClock } from '../../lib/hooks/useDevice';
 import { useFollowedEvents } from '../../lib/hooks/useEvents';
 import { useRefresh } from '../../lib/hooks/useRefresh';
 import { translate } from '../../lib/i18n';
-import { formatEventDate } from '../../lib/i18n/events';
+import { formatDate } from '../../lib/i18n/dates';
 import { useOpenTab } from '../../lib/navigation/useOpenTab';
 import { spacing } from '../../lib/theme';
 
@@ -35,7 +35,7 @@ function buildSectionRows(title: string, events: CatalogEvent[], today: string):
   return datedEvents.map(({ event, date }, index) => ({
     event,
     sectionHeader: index === 0 ? { title, detail } : null,
-    dateText: date === datedEvents[index - 1]?.date ? null : formatEventDate(date, 'long', today),
+    dateText: date === datedEvents[index - 1]?.date ? null : formatDate(date, 'long', today),
   }));
 }
 

@@ -7,10 +7,10 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { ErrorText } from '../../components/ErrorText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { formatVisitDate } from '../../components/review/formatVisitDate';
 import { useClock } from '../../lib/hooks/useDevice';
 import { useServices } from '../../lib/hooks/useRuntime';
 import { translate } from '../../lib/i18n';
+import { formatDate } from '../../lib/i18n/dates';
 
 interface VisitDateFieldProps {
   control: Control<ReviewFields>;
@@ -38,7 +38,7 @@ export function VisitDateField({ control }: VisitDateFieldProps): ReactNode {
         <ListRow
           icon={CalendarDays}
           title={translate('reviews.form.visitDate')}
-          value={formatVisitDate(field.value, today)}
+          value={formatDate(field.value, 'short', today)}
           onPress={openPicker}
         />
       </ListGroup>

@@ -2,10 +2,10 @@ import type { Review } from '@bramble/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatVisitDate } from './formatVisitDate';
 import { Stars } from './Stars';
 import { useAppStore } from '../../lib/hooks/useRuntime';
 import { joinLabels, translate } from '../../lib/i18n';
+import { formatDate } from '../../lib/i18n/dates';
 import { iconSizes, spacing } from '../../lib/theme';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
@@ -24,7 +24,7 @@ interface ReviewCardProps {
 export function ReviewCard({ review, badges, children }: ReviewCardProps): ReactNode {
   const { authorName, authorAvatarUrl, rating, text, visitDate } = review;
   const today = useAppStore('clock', ({ londonTime }) => londonTime.date);
-  const visitText = translate('reviews.visited', { date: formatVisitDate(visitDate, today) });
+  const visitText = translate('reviews.visited', { date: formatDate(visitDate, 'short', today) });
   const ratingText = translate('reviews.starCount', { count: rating });
   return (
     <Card style={styles.card}>

@@ -1,4 +1,4 @@
-import { getDateParts } from '@bramble/core';
+import { getDateParts, getLondonTime } from '@bramble/core';
 
 import { monthNames, weekdayNames } from './en/dateNames';
 
@@ -24,8 +24,17 @@ export function formatMonth(monthIndex: number, length: NameLength): string {
   return getName(monthNames, monthIndex, length);
 }
 
-/** Returns "Friday 15 January" or "Fri 15 Jan" for a yyyy-MM-dd date. */
-export function formatDate(date: string, length: NameLength): string {
-  const { weekday, dayOfMonth, monthIndex } = getDateParts(date);
-  return `${formatWeekday(weekday, length)} ${dayOfMonth} ${formatMonth(monthIndex, length)}`;
+/**
+ * Returns "Friday 15 January" or "Fri 15 Jan". With today, a date in another year also gets its
+ * year. Both dates are yyyy-MM-dd.
+ */
+export function formatDate(date: string, length: NameLength, today = date): string {
+  const { weekday, dayOfMonth, monthIndex, year } = getDateParts(date);
+  const text = `${formatWeekday(weekday, length)} ${dayOfMonth} ${formatMonth(monthIndex, length)}`;
+  return year === getDateParts(today).year ? text : `${text} ${year}`;
+}
+
+/** Returns the London date of instant as "Fri 15 Jan", with the year unless it is the current one. */
+export function formatLondonDate(instant: Date): string {
+  return formatDate(getLondonTime(instant).date, 'short', getLondonTime(new Date()).date);
 }

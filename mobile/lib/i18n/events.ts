@@ -37,13 +37,6 @@ function formatWeekdayAndTime(instant: Date): string {
   return `${formatWeekday(getLondonTime(instant).weekday, 'short')} ${formatLondonTime(instant)}`;
 }
 
-/** As formatDate, followed by the year when that differs from today's. */
-export function formatEventDate(date: string, length: 'long' | 'short', today: string): string {
-  const { year } = getDateParts(date);
-  const dateText = formatDate(date, length);
-  return year === getDateParts(today).year ? dateText : `${dateText} ${year}`;
-}
-
 /** Returns "Fri 15 Jan · 18:30". */
 export function formatEventStart({ startAt }: EventTimes): string {
   return joinDetails([formatDate(getLondonTime(startAt).date, 'short'), formatLondonTime(startAt)]);
@@ -66,7 +59,7 @@ export function describeSchedule(
   if (lastDate === undefined) {
     const endTime = formatLondonTime(event.endAt);
     return {
-      dateText: formatEventDate(firstDate, 'long', today),
+      dateText: formatDate(firstDate, 'long', today),
       timeText: translate('events.schedule.range', {
         start: formatLondonTime(event.startAt),
         end: endTime === '00:00' ? translate('events.schedule.midnight') : endTime,
@@ -76,7 +69,7 @@ export function describeSchedule(
   return {
     dateText: translate('events.schedule.range', {
       start: formatDate(firstDate, 'short'),
-      end: formatEventDate(lastDate, 'short', today),
+      end: formatDate(lastDate, 'short', today),
     }),
     timeText: translate('events.schedule.multiDay', {
       start: formatWeekdayAndTime(event.startAt),

@@ -12,8 +12,8 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { useServices } from '../../../lib/hooks/useRuntime';
 import { translate } from '../../../lib/i18n';
+import { formatLondonDate } from '../../../lib/i18n/dates';
 import type { DateTimePickerProps } from '../../../lib/services';
-import { formatEventDate } from '../formatEventDate';
 
 type PickerMode = DateTimePickerProps['mode'];
 
@@ -52,7 +52,7 @@ export function InstantField({ name, onChange }: InstantFieldProps): ReactNode {
         <ListRow
           icon={CalendarDays}
           title={translate(`editor.events.${name}.date`)}
-          value={formatEventDate(field.value)}
+          value={formatLondonDate(field.value)}
           onPress={() => openPicker('date')}
         />
         <ListRow

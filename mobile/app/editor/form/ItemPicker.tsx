@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
@@ -57,11 +57,6 @@ export function ItemPicker({
   const [isOpen, setIsOpen] = useState(false);
   const selectedSummary = summaries.find(({ id }) => id === selectedId);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function selectItem(id: string): void {
     setIsOpen(false);
     onSelect(id);
@@ -77,10 +72,10 @@ export function ItemPicker({
             selectedSummary.subtitle,
             translate(`editor.status.${selectedSummary.status}`),
           ])}
-          onPress={openSheet}
+          onPress={() => setIsOpen(true)}
         />
       ) : (
-        <ListRow icon={icon} title={title} onPress={openSheet} />
+        <ListRow icon={icon} title={title} onPress={() => setIsOpen(true)} />
       )}
       {isOpen && (
         <Sheet title={title} layout="fill" onClose={() => setIsOpen(false)}>

@@ -1,6 +1,6 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -35,7 +35,6 @@ export function MapPicker({
   const [viewport, setViewport] = useState<MapViewport | null>(null);
 
   function openSheet(): void {
-    Keyboard.dismiss();
     setViewport(null);
     setCamera(getInitialCamera());
   }
