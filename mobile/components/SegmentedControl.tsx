@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { translate } from '../lib/i18n';
 import { createThemedStyles, fontScaleLimits, radii, sizes, spacing } from '../lib/theme';
 
 interface SegmentedControlProps<Value> {
@@ -27,19 +28,26 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  // VoiceOver reads the tab role as plain text, so on iOS the label names it instead.
+  const lacksTabRole = role === 'tab' && Platform.OS === 'ios';
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={accessibilityLabel}
       style={[styles.track, style]}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
+        const label = option.accessibilityLabel ?? option.label;
         const isSelected = option.value === selectedValue;
         return (
           <Touchable
             key={option.value}
-            role={role}
-            accessibilityLabel={option.accessibilityLabel ?? option.label}
+            role={lacksTabRole ? 'button' : role}
+            accessibilityLabel={
+              lacksTabRole
+                ? translate('common.tab', { label, position: index + 1, tabCount: options.length })
+                : label
+            }
             aria-selected={role === 'tab' ? isSelected : undefined}
             aria-checked={role === 'radio' ? isSelected : undefined}
             onPress={() => onChange(option.value)}

@@ -1,5 +1,5 @@
-import { buildError } from './helpers';
 import { buildReviewInput } from '../support/builders';
+import { buildError } from '../support/callables';
 import { createBar } from '../support/documents';
 import { adminFirestore } from '../support/emulators';
 import {

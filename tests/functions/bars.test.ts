@@ -1,7 +1,12 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { buildError, buildFieldError, buildSaveBarRequest, runConcurrently } from './helpers';
 import { buildBar, buildReviewInput } from '../support/builders';
+import {
+  buildError,
+  buildFieldError,
+  buildSaveBarRequest,
+  runConcurrently,
+} from '../support/callables';
 import {
   createBar,
   createDraftBar,

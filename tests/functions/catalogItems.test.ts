@@ -1,13 +1,13 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { buildBar, buildEvent, buildNeighbourhood } from '../support/builders';
 import {
   buildError,
   buildFieldError,
   buildSaveBarRequest,
   buildSaveEventRequest,
   buildSaveNeighbourhoodRequest,
-} from './helpers';
-import { buildBar, buildEvent, buildNeighbourhood } from '../support/builders';
+} from '../support/callables';
 import { createNeighbourhood, getDocument, listDocuments } from '../support/documents';
 import { createTestEditor, type TestUser } from '../support/testUsers';
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createUserWithEmailAndPassword } from 'firebase/auth';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { buildError, buildFieldError } from './helpers';
+import { buildError, buildFieldError } from '../support/callables';
 import { getDocument, listDocuments } from '../support/documents';
 import { createGuest, createTestUser } from '../support/testUsers';
 

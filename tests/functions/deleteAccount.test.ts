@@ -1,5 +1,5 @@
-import { getRatingTotals } from './helpers';
 import { buildBar, buildReview } from '../support/builders';
+import { getRatingTotals } from '../support/callables';
 import { createBar, createReview, getDocument, listDocuments } from '../support/documents';
 import { adminAuth, adminFirestore } from '../support/emulators';
 import { createTestEditor, createTestUser } from '../support/testUsers';

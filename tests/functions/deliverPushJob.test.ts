@@ -1,8 +1,8 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { createSubscriber, getDeliveredMessages, waitForPushJobs } from './pushHelpers';
 import { buildProfile } from '../support/builders';
 import { adminFirestore } from '../support/emulators';
+import { createSubscriber, getDeliveredMessages, waitForPushJobs } from '../support/pushJobs';
 import { createTestUser } from '../support/testUsers';
 
 const PAYLOAD = { type: 'newBar', itemId: 'bar-1', itemName: 'Juniper' };

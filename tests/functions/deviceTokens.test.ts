@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { buildFieldError } from './helpers';
+import { buildFieldError } from '../support/callables';
 import { listDocuments } from '../support/documents';
 import { createTestUser } from '../support/testUsers';
 

@@ -1,8 +1,13 @@
 import { addHours } from 'date-fns/addHours';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { buildError, buildFieldError, buildSaveEventRequest, PAST_START_AT } from './helpers';
 import { buildEvent } from '../support/builders';
+import {
+  buildError,
+  buildFieldError,
+  buildSaveEventRequest,
+  PAST_START_AT,
+} from '../support/callables';
 import {
   createBar,
   createDraftBar,

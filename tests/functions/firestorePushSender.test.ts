@@ -1,9 +1,9 @@
 import { deviceTokenSchema, type DeviceToken } from '@bramble/core';
 
-import { createSubscriber } from './pushHelpers';
 import { createFirestorePushSender } from '../../functions/src/push/firestorePushSender';
 import { listDocuments } from '../support/documents';
 import { adminFirestore } from '../support/emulators';
+import { createSubscriber } from '../support/pushJobs';
 import { createTestUser, type TestUser } from '../support/testUsers';
 
 const MESSAGE = {

@@ -1,10 +1,10 @@
 import type { CatalogEvent } from '@bramble/core';
 import { addHours } from 'date-fns/addHours';
 
-import { buildSaveEventRequest, PAST_START_AT } from './helpers';
-import { createSubscriber, getDeliveredMessages } from './pushHelpers';
+import { buildSaveEventRequest, PAST_START_AT } from '../support/callables';
 import { createBar, createEvent } from '../support/documents';
 import { adminFirestore } from '../support/emulators';
+import { createSubscriber, getDeliveredMessages } from '../support/pushJobs';
 import { createTestEditor, type TestUser } from '../support/testUsers';
 
 const START_AT = addHours(new Date(), 72);

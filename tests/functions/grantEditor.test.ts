@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { buildError } from './helpers';
+import { buildError } from '../support/callables';
 import { createAccount, createDraftBar, getBar } from '../support/documents';
 import { adminAuth, adminFirestore } from '../support/emulators';
 import { createTestEditor, createTestUser } from '../support/testUsers';

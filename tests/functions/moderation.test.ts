@@ -1,5 +1,5 @@
-import { buildError, buildFieldError, getRatingTotals } from './helpers';
 import { buildReviewInput } from '../support/builders';
+import { buildError, buildFieldError, getRatingTotals } from '../support/callables';
 import { createBar, createReview, getDocument, listDocuments } from '../support/documents';
 import { createTestEditor, createTestUser, type TestUser } from '../support/testUsers';
 

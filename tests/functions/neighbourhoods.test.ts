@@ -1,5 +1,5 @@
-import { buildError, buildFieldError, buildSaveNeighbourhoodRequest } from './helpers';
 import { buildNeighbourhood } from '../support/builders';
+import { buildError, buildFieldError, buildSaveNeighbourhoodRequest } from '../support/callables';
 import {
   createBar,
   createDraftBar,

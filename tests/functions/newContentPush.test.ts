@@ -1,6 +1,6 @@
-import { runConcurrently } from './helpers';
-import { createSubscriber, getDeliveredMessages } from './pushHelpers';
+import { runConcurrently } from '../support/callables';
 import { createDraftBar, createDraftEvent } from '../support/documents';
+import { createSubscriber, getDeliveredMessages } from '../support/pushJobs';
 import { createTestEditor, type TestUser } from '../support/testUsers';
 
 const ITEM_ID = 'item-1';

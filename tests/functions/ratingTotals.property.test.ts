@@ -1,8 +1,8 @@
 import { getReviewId } from '@bramble/core';
 import fc from 'fast-check';
 
-import { buildError, getRatingTotals } from './helpers';
 import { buildReviewInput } from '../support/builders';
+import { buildError, getRatingTotals } from '../support/callables';
 import { createBar } from '../support/documents';
 import { adminFirestore } from '../support/emulators';
 import { createTestEditor, createTestUser } from '../support/testUsers';

@@ -1,8 +1,13 @@
 import type { Bar } from '@bramble/core';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { buildError, buildFieldError, getRatingTotals, runConcurrently } from './helpers';
 import { buildReviewInput } from '../support/builders';
+import {
+  buildError,
+  buildFieldError,
+  getRatingTotals,
+  runConcurrently,
+} from '../support/callables';
 import { createBar, createReview, getBar, listDocuments } from '../support/documents';
 import { createTestUser, type TestUser } from '../support/testUsers';
 

@@ -83,7 +83,8 @@ export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
-export function openTab(name: 'Map' | 'Calendar' | 'My Guide' | 'Profile') {
+/** Presses a tab of the tab bar or of a segmented control. */
+export function openTab(name: string) {
   return pressButton(new RegExp(`^${name}, tab`));
 }
 

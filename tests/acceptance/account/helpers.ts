@@ -6,7 +6,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { MemoryStorage } from '../../../dev/standIns/memoryStorage';
 import type { EmailCredentials } from '../../../mobile/lib/api/auth';
 import type { Services } from '../../../mobile/lib/services';
-import { fillField, launchApp, launchAsMember, pressButton } from '../../support/app';
+import { fillField, launchApp, launchAsMember, openTab, pressButton } from '../../support/app';
 import { getDocument } from '../../support/documents';
 
 export const PROFILE_URL = 'bramble://profile';
@@ -25,8 +25,8 @@ export async function launchOnSignIn(phone: Services) {
   await pressButton('Sign in');
 }
 
-export async function selectOption(role: 'tab' | 'radio', name: string) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+export async function selectOption(name: string) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
 export async function fillCredentials({ email, password }: EmailCredentials) {
@@ -44,7 +44,7 @@ export async function fillRegistration({
   email = createUniqueEmail(),
   password = 'test-password',
 } = {}) {
-  await selectOption('tab', 'Register');
+  await openTab('Register');
   await fillField('Display name', displayName);
   await fillCredentials({ email, password });
 }

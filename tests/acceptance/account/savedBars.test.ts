@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { selectOption } from './helpers';
 import { launchApp, launchAsMember, openTab, pressButton } from '../../support/app';
 import { findListedBarNames } from '../../support/barList';
 import { buildDailyHours } from '../../support/builders';
@@ -149,7 +148,7 @@ test.each([
 ])('%s tells a guest what signing in gives', async (segmentName, expectedMessage) => {
   await launchApp(createTestPhone(), { url: GUIDE_URL });
 
-  await selectOption('tab', segmentName);
+  await openTab(segmentName);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -159,7 +158,7 @@ test('an offline member without a cache sees the offline state', async () => {
   phone.connectivity.setConnected(false);
   await launchApp(phone, { url: GUIDE_URL });
 
-  await selectOption('tab', 'My Events');
+  await openTab('My Events');
 
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
 });

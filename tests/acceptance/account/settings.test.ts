@@ -19,7 +19,7 @@ describe('acceptance check 3: unit change', () => {
     await screen.findByText(/ 1\.0 mi$/);
 
     await openTab('Profile');
-    await selectOption('radio', 'Kilometres');
+    await selectOption('Kilometres');
     await openTab('Map');
 
     expect(await screen.findByText(/ 1\.6 km$/)).toBeOnTheScreen();
@@ -46,7 +46,7 @@ describe('preferences', () => {
   ] as const)('choosing "%s" stores %j', async (optionName, expectedFields) => {
     const { phone } = await launchOnProfile();
 
-    await selectOption('radio', optionName);
+    await selectOption(optionName);
 
     await expectServerProfile(phone, expectedFields);
   });
@@ -64,7 +64,7 @@ describe('preferences', () => {
   test("a guest's unit survives a restart", async () => {
     const phone = createTestPhone();
     await launchApp(phone, { url: PROFILE_URL });
-    await selectOption('radio', 'Kilometres');
+    await selectOption('Kilometres');
 
     await restartApp(phone, { url: PROFILE_URL });
 

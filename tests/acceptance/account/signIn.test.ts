@@ -5,13 +5,12 @@ import {
   expectServerProfile,
   fillCredentials,
   launchOnSignIn,
-  selectOption,
   submitSignIn,
 } from './helpers';
 import { EMULATOR_FIREBASE_OPTIONS } from '../../../dev/emulators';
 import { createFakeConnectivity } from '../../../dev/standIns/fakeConnectivity';
 import { createFakeProviderSignIn } from '../../../dev/standIns/fakeProviderSignIn';
-import { doublePressButton, fillField, pressButton } from '../../support/app';
+import { doublePressButton, fillField, openTab, pressButton } from '../../support/app';
 import { createAccount } from '../../support/documents';
 import { createTestPhone } from '../../support/testPhone';
 import { captureWarnings } from '../../support/warnings';
@@ -53,7 +52,7 @@ describe('email sign-in', () => {
     await launchOnSignIn(createTestPhone());
     await fillCredentials({ email: 'maya@example.com', password: 'test-password' });
 
-    await selectOption('tab', 'Register');
+    await openTab('Register');
 
     expect(await screen.findByLabelText('Display name')).toBeOnTheScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com');

@@ -26,7 +26,7 @@ describe('sign-out with an unsent action', () => {
   async function requestSignOutWithUnsentAction() {
     const member = await launchOnProfile();
     member.phone.connectivity.setConnected(false);
-    await selectOption('radio', 'Kilometres');
+    await selectOption('Kilometres');
     await pressButton('Sign out');
     return member;
   }

@@ -33,7 +33,7 @@ export async function openConsole(section: Section, serviceOverrides: Partial<Se
   const { phone, account } = await createMemberPhone({ role: 'editor' });
   await launchApp({ ...phone, ...serviceOverrides }, PROFILE_LINK);
   await pressByLabel('Editor Console');
-  await pressByLabel(new RegExp(`^${section}( \\d+)?$`));
+  await pressByLabel(new RegExp(`^${section}( \\d+)?, tab`));
   return { phone, account };
 }
 

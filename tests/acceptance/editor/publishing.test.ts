@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { confirmPublish, expectFieldError, openForm, pressSave, spyOnFetch } from './helpers';
-import { createSubscriber, getDeliveredMessages } from '../../functions/pushHelpers';
 import { doublePressButton, fillField, pressButton } from '../../support/app';
 import {
   createBar,
@@ -12,6 +11,7 @@ import {
   getEvent,
   listDocuments,
 } from '../../support/documents';
+import { createSubscriber, getDeliveredMessages } from '../../support/pushJobs';
 
 test('a first publish saves the edits, then notifies subscribers as its confirmation states', async () => {
   const subscriber = await createSubscriber();

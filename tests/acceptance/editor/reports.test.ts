@@ -21,7 +21,7 @@ test('lists only reported reviews, oldest first, and counts them in the tab', as
 
   const texts = await screen.findAllByText(/^Text \d$/);
   expect(texts.map(({ props }) => props.children)).toEqual(['Text 1', 'Text 2']);
-  expect(screen.getByRole('tab', { name: 'Reports 2' })).toBeSelected();
+  expect(screen.getByRole('button', { name: /^Reports 2, tab/ })).toBeSelected();
 });
 
 test('names the bar of a report even when the bar is archived', async () => {

@@ -1,5 +1,5 @@
 import type { CatalogEvent } from '@bramble/core';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { expectEventCards, findButton, launchEventDetail, NEXT_FRIDAY_EVENING } from './helpers';
 import { launchApp, openTab, pressButton, restartApp, waitForCache } from '../../support/app';
@@ -10,7 +10,7 @@ const LAST_MONDAY = new Date('2094-01-04T19:00Z');
 
 async function openMyEvents() {
   await openTab('My Guide');
-  await userEvent.press(await screen.findByRole('tab', { name: 'My Events' }));
+  await openTab('My Events');
 }
 
 async function launchWithFollowedEvents(events: Partial<CatalogEvent>[]) {

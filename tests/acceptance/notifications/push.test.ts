@@ -3,9 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { FAKE_PUSH_TOKEN } from '../../../dev/standIns/fakePushGateway';
 import { createFirestorePushGateway } from '../../../mobile/lib/notifications/firestorePushGateway';
 import { runBackgroundSync } from '../../../mobile/lib/sync/backgroundSync';
-import { waitForPushJobs } from '../../functions/pushHelpers';
 import { launchApp, launchAsMember, restartApp } from '../../support/app';
 import { createDraftBar, createEvent, getDocument, listDocuments } from '../../support/documents';
+import { waitForPushJobs } from '../../support/pushJobs';
 import { createMemberPhone, type createTestPhone } from '../../support/testPhone';
 import { createTestEditor } from '../../support/testUsers';
 

@@ -5,8 +5,8 @@ import { signOut } from 'firebase/auth';
 
 import type { Services } from '../../../mobile/lib/services';
 import { runBackgroundSync } from '../../../mobile/lib/sync/backgroundSync';
-import { buildSaveEventRequest } from '../../functions/helpers';
 import { foregroundApp, launchApp, restartApp, waitForCache } from '../../support/app';
+import { buildSaveEventRequest } from '../../support/callables';
 import { createFollowedEvent } from '../../support/documents';
 import { adminFirestore } from '../../support/emulators';
 import { createMemberPhone, createTestPhone, signInPhone } from '../../support/testPhone';

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
 
 import { createFakeConnectivity } from '../../../dev/standIns/fakeConnectivity';
+import { createRuntime } from '../../../mobile/lib/runtime';
 import { createCatalogCache } from '../../../mobile/lib/sync/catalog/catalogCache';
 import { launchApp, restartApp, waitForCache } from '../../support/app';
 import { createBar } from '../../support/documents';
@@ -113,4 +114,21 @@ test('the Offline label disappears on reconnect', async () => {
   phone.connectivity.setConnected(true);
 
   await waitFor(() => expect(screen.queryByText('Offline')).not.toBeOnTheScreen());
+});
+
+test('a reconnect never reports the server as unreachable', async () => {
+  const phone = createTestPhone();
+  const { stores, start } = createRuntime(phone);
+  const serverStatuses = new Set();
+  stores.connection.subscribe(({ serverStatus }) => serverStatuses.add(serverStatus));
+  const stopRuntime = start();
+  await waitForCache(phone);
+
+  phone.connectivity.setConnected(false);
+  await createBar();
+  phone.connectivity.setConnected(true);
+  await waitFor(() => expect(stores.catalog.getState().bars.size).toBe(1));
+  stopRuntime();
+
+  expect([...serverStatuses]).toEqual(['reachable']);
 });

@@ -14,6 +14,7 @@ export const common = {
   retry: 'Retry',
   share: 'Share',
   signIn: 'Sign in',
+  tab: '%{label}, tab, %{position} of %{tabCount}',
   tabs: { map: 'Map', calendar: 'Calendar', guide: 'My Guide', profile: 'Profile' },
   discard: {
     title: 'Discard your changes?',

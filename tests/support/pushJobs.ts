@@ -1,8 +1,8 @@
 import type { Profile } from '@bramble/core';
 
-import { listDocuments } from '../support/documents';
-import { createTestUser } from '../support/testUsers';
-import { waitUntil } from '../support/waitUntil';
+import { listDocuments } from './documents';
+import { createTestUser } from './testUsers';
+import { waitUntil } from './waitUntil';
 
 /** Creates a member with one registered device. */
 export async function createSubscriber(profileOverrides: Partial<Profile> = {}) {

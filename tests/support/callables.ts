@@ -9,7 +9,7 @@ import {
 } from '@bramble/core';
 import { addHours } from 'date-fns/addHours';
 
-import { getBar } from '../support/documents';
+import { getBar } from './documents';
 
 export const PAST_START_AT = addHours(new Date(), -48);
 
