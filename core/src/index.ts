@@ -1,7 +1,8 @@
+export * from './bars/coverPhotos';
 export { EMPTY_BAR_FILTERS, type BarFilters } from './bars/filters';
 export * from './bars/findBars';
 export * from './bars/openStatus';
-export { createBarSearch } from './bars/search';
+export { createBarSearch, MAX_QUERY_LENGTH } from './bars/search';
 export * from './bars/sortBars';
 export * from './bars/tags';
 export * from './events/calendar';

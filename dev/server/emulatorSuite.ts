@@ -6,7 +6,12 @@ import { createInterface } from 'node:readline';
 import { z } from 'zod';
 
 import { LOOPBACK_HOST } from './addresses';
-import { killProcess, spawnServer, waitWithTimeout, type ServerProcess } from './processes';
+import {
+  killProcess,
+  spawnServer,
+  waitUntilResolvedOrTimeout,
+  type ServerProcess,
+} from './processes';
 import firebaseConfig from '../../firebase.json';
 import { EMULATOR_FIREBASE_OPTIONS } from '../emulators';
 
@@ -96,7 +101,7 @@ export function startEmulatorSuite(isLan: boolean): EmulatorSuite {
   async function stop(): Promise<void> {
     // A CLI that is signalled during start-up can still spawn Java after its own shutdown.
     const startupEnded = Promise.any([ready, cli.exited]);
-    await waitWithTimeout(startupEnded, STARTUP_COMPLETION_TIMEOUT_MS);
+    await waitUntilResolvedOrTimeout(startupEnded, STARTUP_COMPLETION_TIMEOUT_MS);
     await cli.stop();
     // Java has its own process group, so it survives a CLI that crashed or was killed.
     if (firestorePid !== null && (await cli.exited) !== 0) {

@@ -28,7 +28,10 @@ export function killProcess(pid: number): void {
 }
 
 /** Waits until promise resolves or timeoutMs has passed. */
-export async function waitWithTimeout(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
+export async function waitUntilResolvedOrTimeout(
+  promise: Promise<unknown>,
+  timeoutMs: number,
+): Promise<void> {
   await Promise.race([promise, setTimeout(timeoutMs, undefined, { ref: false })]);
 }
 
@@ -51,7 +54,7 @@ export function spawnServer(command: string, args: string[], options: SpawnOptio
       return;
     }
     child.kill('SIGTERM');
-    await waitWithTimeout(exited, STOP_TIMEOUT_MS);
+    await waitUntilResolvedOrTimeout(exited, STOP_TIMEOUT_MS);
     killProcess(-child.pid);
     await exited;
   }

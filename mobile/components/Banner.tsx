@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
 import { TextButton } from './TextButton';
-import { spacing, type ColorName } from '../lib/theme';
+import { fontScaleLimits, spacing, type ColorName } from '../lib/theme';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -23,8 +23,14 @@ export function Banner({ icon, iconColor, title, message, action, style }: Banne
     <Card style={[styles.banner, style]}>
       <IconTile icon={icon} color={iconColor} />
       <View style={styles.text}>
-        <AppText variant="captionBold">{title}</AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="captionBold" maxFontSizeMultiplier={fontScaleLimits.compact}>
+          {title}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={fontScaleLimits.compact}
+        >
           {message}
         </AppText>
       </View>

@@ -84,7 +84,7 @@ export function DetailScreen({
             </AppText>
           )}
         </View>
-        {!isCollapsed && <OfflineLabel />}
+        <OfflineLabel isIconOnly={isCollapsed} />
         {renderActions?.(buttonVariant)}
       </View>
       {renderContent({

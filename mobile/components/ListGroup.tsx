@@ -42,14 +42,17 @@ export function ListGroup({ children }: PropsWithChildren): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   item: {
     borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   firstItem: {
-    borderTopWidth: 1,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  lastItem: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  lastItem: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
 }));

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { PendingMark } from './PendingMark';
 import { Touchable } from './Touchable';
 import { joinLabels } from '../lib/i18n';
 import { spacing } from '../lib/theme';
@@ -24,6 +25,7 @@ interface ListRowProps {
   accessibilityLabel?: string;
   isSelected?: boolean;
   isExpanded?: boolean;
+  isPending?: boolean;
   onPress?: () => void;
 }
 
@@ -36,6 +38,7 @@ export function ListRow({
   accessibilityLabel = joinLabels([title, subtitle, value]),
   isSelected,
   isExpanded,
+  isPending = false,
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} color="textSecondary" />,
 }: ListRowProps): ReactNode {
@@ -43,7 +46,12 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} /> : leading}
       <View style={listRowStyles.text}>
-        <AppText variant="bodyBold">{title}</AppText>
+        <View style={listRowStyles.titleLine}>
+          <AppText variant="bodyBold" style={listRowStyles.title}>
+            {title}
+          </AppText>
+          {isPending && <PendingMark />}
+        </View>
         {Boolean(subtitle) && (
           <AppText variant="caption" color="textSecondary">
             {subtitle}
@@ -84,5 +92,12 @@ export const listRowStyles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
   value: { maxWidth: '50%' },
 });

@@ -1,3 +1,4 @@
+import { MAX_QUERY_LENGTH } from '@bramble/core';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -7,9 +8,7 @@ import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { translate } from '../lib/i18n';
-import { createThemedStyles, radii, sizes, spacing } from '../lib/theme';
-
-const MAX_QUERY_LENGTH = 80;
+import { createThemedStyles, fontScaleLimits, radii, sizes, spacing } from '../lib/theme';
 
 interface SearchFieldProps {
   /** Also the accessibility label. */
@@ -39,6 +38,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={fontScaleLimits.compact}
       />
       {query !== '' && (
         <IconButton

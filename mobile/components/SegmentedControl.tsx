@@ -53,7 +53,13 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[styles.touchTarget, styles[segmentWidth]]}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            <View
+              style={[
+                styles.segment,
+                segmentWidth === 'content' && styles.paddedSegment,
+                isSelected && styles.selectedSegment,
+              ]}
+            >
               <AppText
                 variant="captionBold"
                 color={isSelected ? 'onPrimary' : 'textSecondary'}
@@ -91,5 +97,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.tile,
   },
+  paddedSegment: { paddingHorizontal: spacing.sm },
   selectedSegment: { backgroundColor: colors.primary },
 }));

@@ -41,7 +41,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { dragGesture, dragStyle } = useDragToDismiss(onClose);
   const safeAreaStyle = {
-    marginTop: insets.top + spacing.xl,
+    marginTop: insets.top + spacing.sm,
     paddingBottom: Math.max(insets.bottom, spacing.lg),
   };
 

@@ -48,7 +48,7 @@ export function StackHeader({ title, dismissal = 'back' }: StackHeaderProps): Re
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10, paddingVertical: 6 },
-  side: { flex: 1, minWidth: 76, flexDirection: 'row' },
-  trailingSide: { justifyContent: 'flex-end' },
+  side: { flex: 1, minWidth: 86, flexDirection: 'row' },
+  trailingSide: { justifyContent: 'flex-end', paddingRight: 10 },
   title: { flexShrink: 1 },
 });

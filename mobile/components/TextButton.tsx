@@ -3,7 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-import { sizes, type ColorName } from '../lib/theme';
+import { fontScaleLimits, sizes, type ColorName } from '../lib/theme';
 
 interface TextButtonProps {
   label: string;
@@ -29,7 +29,7 @@ export function TextButton({
       onPress={() => onPress()}
       style={[styles.button, style]}
     >
-      <AppText variant={variant} color={color}>
+      <AppText variant={variant} color={color} maxFontSizeMultiplier={fontScaleLimits.compact}>
         {label}
       </AppText>
     </Touchable>

@@ -49,7 +49,7 @@ export function createRuntime(services: Services): Runtime {
     runDetached('refreshNotificationPermission', refreshNotificationPermission(context));
   }
 
-  function followConnectivity(): Unsubscribe {
+  function subscribeToConnectivity(): Unsubscribe {
     let wasConnected: boolean | undefined;
     return services.connectivity.subscribe((isConnected) => {
       // The phone also reports changes of signal strength, which need no new listeners.
@@ -75,8 +75,8 @@ export function createRuntime(services: Services): Runtime {
       persistSettingsChanges(context),
       startClock(stores),
       watchReminders(context),
-      sessionManager.followAuth(),
-      followConnectivity(),
+      sessionManager.startAuthSync(),
+      subscribeToConnectivity(),
       subscribeToForeground(handleForeground),
       catalogSync.disconnect,
     ]);

@@ -4,7 +4,7 @@ import type { Bar } from '../schemas/bar';
 import { normaliseText } from '../text/normaliseText';
 
 /** Longer than any bar name. Bounds the work done for pasted text. */
-const MAX_QUERY_LENGTH = 100;
+export const MAX_QUERY_LENGTH = 100;
 /** White space, ASCII punctuation and Unicode's General Punctuation block. */
 const TERM_SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~\u2000-\u206f]+/;
 /** One edit to a shorter term, a number or a postcode matches too many unrelated names. */

@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { AuthLayout } from './AuthLayout';
 import { resetPasswordSchema } from './authSchemas';
@@ -8,11 +10,15 @@ import { EMAIL_FIELD_PROPS } from './fieldProps';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
+import { PhotoFan } from '../../components/PhotoFan';
 import { useAsyncAction } from '../../lib/hooks/useAsyncAction';
 import { useRuntime } from '../../lib/hooks/useRuntime';
 import { translate } from '../../lib/i18n';
 import { getValidationMessage } from '../../lib/i18n/validationMessages';
 import type { StackScreenProps } from '../../lib/navigation/routes';
+import { spacing } from '../../lib/theme';
+
+const ARTWORK_HEIGHT_PT = 140;
 
 export function ResetPasswordScreen({
   navigation,
@@ -38,7 +44,15 @@ export function ResetPasswordScreen({
         subtitle={translate('auth.reset.sentSubtitle')}
         dismissal="back"
       >
-        <AppText role="alert">
+        <View style={styles.artwork}>
+          <PhotoFan
+            photoSet="alerts"
+            height={ARTWORK_HEIGHT_PT}
+            borderColor="background"
+            icon={Mail}
+          />
+        </View>
+        <AppText role="alert" align="center">
           {translate('auth.reset.sentMessage', { email: recipientEmail })}
         </AppText>
         <Button label={translate('auth.reset.backToSignIn')} onPress={() => navigation.goBack()} />
@@ -66,3 +80,7 @@ export function ResetPasswordScreen({
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  artwork: { alignItems: 'center', marginVertical: spacing.lg },
+});

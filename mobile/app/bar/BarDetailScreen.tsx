@@ -27,7 +27,7 @@ function MissingBar(): ReactNode {
       title={translate('bar.missing.title')}
       message={translate('bar.missing.message')}
       action={{
-        label: translate('bar.missing.action'),
+        label: translate('common.openMap'),
         icon: MapIcon,
         onPress: () => openTab('Map'),
       }}

@@ -69,7 +69,7 @@ function useEmptyDayNotice({
   return {
     title: translate('events.calendar.noEvents.title'),
     message: translate('events.calendar.noEvents.message'),
-    action: { label: translate('events.openMap'), onPress: () => openTab('Map') },
+    action: { label: translate('common.openMap'), onPress: () => openTab('Map') },
   };
 }
 

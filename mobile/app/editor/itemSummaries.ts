@@ -1,5 +1,6 @@
 import {
   compareStrings,
+  getCoverUrlsByNeighbourhoodId,
   normaliseText,
   splitEventsByEnd,
   type CatalogCollection,
@@ -57,13 +58,8 @@ export function summariseEvents({ events, bars }: CatalogLists): ItemSummary[] {
   }));
 }
 
-/** A neighbourhood has no photo of its own, so its row shows the cover of one of its bars. */
 export function summariseNeighbourhoods({ neighbourhoods, bars }: CatalogLists): ItemSummary[] {
-  const coverUrls = new Map(
-    bars
-      .filter(({ photoUrls }) => photoUrls.length > 0)
-      .map(({ neighbourhoodId, photoUrls }) => [neighbourhoodId, photoUrls[0]]),
-  );
+  const coverUrls = getCoverUrlsByNeighbourhoodId(bars);
   return sortByName(neighbourhoods).map(({ id, status, name, barCount }) => ({
     id,
     status,

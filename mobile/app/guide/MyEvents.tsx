@@ -83,7 +83,7 @@ export function MyEvents(): ReactNode {
           title={translate('events.myEvents.empty.title')}
           message={translate('events.myEvents.empty.message')}
           action={calendarAction}
-          secondaryAction={{ label: translate('events.openMap'), onPress: () => openTab('Map') }}
+          secondaryAction={{ label: translate('common.openMap'), onPress: () => openTab('Map') }}
         />
       </CatalogBoundary>
     );

@@ -29,7 +29,7 @@ function NoSavedBars(): ReactNode {
       title={translate('guide.empty.title')}
       message={translate('guide.empty.message')}
       action={{
-        label: translate('guide.empty.action'),
+        label: translate('common.openMap'),
         icon: MapIcon,
         onPress: () => openTab('Map'),
       }}
@@ -44,7 +44,12 @@ export function SavedBars(): ReactNode {
   return (
     <CatalogBoundary skeleton={<SavedBarsSkeleton />}>
       {bars.length === 0 ? (
-        <NoSavedBars />
+        <>
+          <View style={styles.planWithoutBars}>
+            <PlanEntryCard />
+          </View>
+          <NoSavedBars />
+        </>
       ) : (
         <FlashList
           data={bars}
@@ -68,6 +73,7 @@ export function SavedBars(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  planWithoutBars: { paddingHorizontal: spacing.screen },
   grid: { paddingHorizontal: spacing.screen - CELL_PADDING_PT },
   header: { paddingHorizontal: CELL_PADDING_PT },
   cell: { paddingHorizontal: CELL_PADDING_PT, paddingBottom: spacing.screen },

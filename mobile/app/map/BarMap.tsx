@@ -96,7 +96,7 @@ export function BarMap({ MapView, results, topInset }: BarMapProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  locateButton: { position: 'absolute', right: spacing.lg },
+  locateButton: { position: 'absolute', right: spacing.screen },
   cardArea: {
     position: 'absolute',
     left: 0,

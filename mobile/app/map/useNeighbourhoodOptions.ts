@@ -1,4 +1,4 @@
-import { compareStrings, sortBars, type Bar } from '@bramble/core';
+import { compareStrings, getCoverUrlsByNeighbourhoodId } from '@bramble/core';
 import { useMemo } from 'react';
 
 import { useCatalogItems } from '../../lib/hooks/useCatalog';
@@ -14,15 +14,6 @@ interface NeighbourhoodOption {
   isHome: boolean;
 }
 
-/** Returns the first photo of the top-rated bar with photos in each neighbourhood. */
-function getPhotoUrlsByNeighbourhood(bars: Bar[]): Map<string, string | undefined> {
-  const photoUrls = new Map<string, string | undefined>();
-  for (const { bar } of sortBars(bars, null)) {
-    photoUrls.set(bar.neighbourhoodId, photoUrls.get(bar.neighbourhoodId) ?? bar.photoUrls[0]);
-  }
-  return photoUrls;
-}
-
 /** "All London", then the member's home neighbourhood, then the others by name. */
 export function useNeighbourhoodOptions(): NeighbourhoodOption[] {
   const bars = useCatalogItems('bars');
@@ -30,7 +21,7 @@ export function useNeighbourhoodOptions(): NeighbourhoodOption[] {
   const homeId = useProfile()?.homeNeighbourhoodId;
 
   return useMemo(() => {
-    const photoUrls = getPhotoUrlsByNeighbourhood(bars);
+    const photoUrls = getCoverUrlsByNeighbourhoodId(bars);
     const options = neighbourhoods
       .map(({ id, name, barCount }) => ({
         id,

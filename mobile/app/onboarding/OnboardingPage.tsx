@@ -17,12 +17,12 @@ interface OnboardingPageProps {
 }
 
 export function OnboardingPage({ topic, icon }: OnboardingPageProps): ReactNode {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
       <PhotoFan
         photoSet={topic}
-        height={Math.min(height - RESERVED_HEIGHT, MAX_ARTWORK_HEIGHT)}
+        height={Math.min(height - RESERVED_HEIGHT, MAX_ARTWORK_HEIGHT) / Math.max(fontScale, 1)}
         borderColor="onPrimary"
         icon={icon}
       />

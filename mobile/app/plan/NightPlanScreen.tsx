@@ -38,7 +38,11 @@ export function NightPlanScreen({ navigation }: StackScreenProps<'NightPlan'>): 
     );
   }
   return (
-    <Screen header={header} footer={<PlanActions plan={plan} />} layout="scroll">
+    <Screen
+      header={header}
+      footer={plan.result.kind !== 'tooFewBars' && <PlanActions plan={plan} />}
+      layout="scroll"
+    >
       <View>
         <AppText role="heading" variant="title">
           {formatNight(plan.request.date, londonTime)}

@@ -34,7 +34,7 @@ function TooFewSavedBars(): ReactNode {
         icon={Bookmark}
         title={translate('plan.form.tooFewSaved.title')}
         message={translate('plan.form.tooFewSaved.message')}
-        action={{ label: translate('bar.missing.action'), onPress: () => openTab('Map') }}
+        action={{ label: translate('common.openMap'), onPress: () => openTab('Map') }}
       />
     </Screen>
   );

@@ -34,7 +34,7 @@ export function ProblemCard({ photoUrl, title, message, children }: ProblemCardP
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
-  photo: { aspectRatio: 9 / 4 },
+  photo: { aspectRatio: 16 / 10 },
   body: { gap: spacing.sm, padding: spacing.lg },
   message: { marginBottom: spacing.xs },
 });

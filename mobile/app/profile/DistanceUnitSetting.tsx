@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useDistanceUnit } from '../../lib/hooks/useMember';
+import { useDistanceUnit, useIsPending } from '../../lib/hooks/useMember';
 import { translate } from '../../lib/i18n';
 import { spacing } from '../../lib/theme';
 
@@ -22,12 +22,14 @@ interface DistanceUnitSettingProps {
 
 export function DistanceUnitSetting({ onChange }: DistanceUnitSettingProps): ReactNode {
   const unit = useDistanceUnit();
+  const isPending = useIsPending('preference:distanceUnit');
   const title = translate('profile.distance.title');
   return (
     <Card>
       <ListRow
         icon={Ruler}
         title={title}
+        isPending={isPending}
         trailing={
           <SegmentedControl
             role="radio"

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { DistanceUnitSetting } from './DistanceUnitSetting';
 import { NotificationSettings } from './NotificationSettings';
-import { PendingOverlay } from './PendingOverlay';
 import { ProfileSummary, SUMMARY_AVATAR_SIZE_PT } from './ProfileSummary';
 import { LoadFailureBanner } from '../../components/LoadFailure';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
@@ -46,9 +45,7 @@ export function MemberSettings(): ReactNode {
     <>
       <ProfileSummary profile={profile} />
       <UnlistedBarDrafts />
-      <PendingOverlay fields={['distanceUnit']}>
-        <DistanceUnitSetting onChange={(unit) => updatePreference('distanceUnit', unit)} />
-      </PendingOverlay>
+      <DistanceUnitSetting onChange={(unit) => updatePreference('distanceUnit', unit)} />
       <NotificationSettings preferences={profile} />
     </>
   );

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { NotificationPermissionBanner } from './NotificationPermissionBanner';
-import { PendingOverlay } from './PendingOverlay';
 import { Section } from './Section';
+import { useHasPendingPreference } from './useHasPendingPreference';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -34,11 +34,15 @@ interface SwitchRowProps extends NotificationSettingsProps {
 function SwitchRow({ preferences, field, icon }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   const updatePreference = useUpdatePreference();
+  const isPending = useHasPendingPreference(
+    field === 'notifyReminders' ? [field, 'reminderLead'] : [field],
+  );
   const title = translate(`profile.notifications.${field}`);
   return (
     <ListRow
       icon={icon}
       title={title}
+      isPending={isPending}
       trailing={
         <Switch
           accessibilityLabel={title}
@@ -59,25 +63,21 @@ export function NotificationSettings({ preferences }: NotificationSettingsProps)
   return (
     <Section title={translate('profile.notifications.title')}>
       <NotificationPermissionBanner />
-      <PendingOverlay
-        fields={['notifyNewBars', 'notifyNewEvents', 'notifyReminders', 'reminderLead']}
-      >
-        <ListGroup>
-          <SwitchRow preferences={preferences} field="notifyNewBars" icon={Martini} />
-          <SwitchRow preferences={preferences} field="notifyNewEvents" icon={CalendarPlus} />
-          <View>
-            <SwitchRow preferences={preferences} field="notifyReminders" icon={BellRing} />
-            <SegmentedControl
-              role="radio"
-              accessibilityLabel={translate('profile.reminderLead.title')}
-              options={LEAD_OPTIONS}
-              selectedValue={preferences.reminderLead}
-              onChange={(lead) => updatePreference('reminderLead', lead)}
-              style={styles.reminderLead}
-            />
-          </View>
-        </ListGroup>
-      </PendingOverlay>
+      <ListGroup>
+        <SwitchRow preferences={preferences} field="notifyNewBars" icon={Martini} />
+        <SwitchRow preferences={preferences} field="notifyNewEvents" icon={CalendarPlus} />
+        <View>
+          <SwitchRow preferences={preferences} field="notifyReminders" icon={BellRing} />
+          <SegmentedControl
+            role="radio"
+            accessibilityLabel={translate('profile.reminderLead.title')}
+            options={LEAD_OPTIONS}
+            selectedValue={preferences.reminderLead}
+            onChange={(lead) => updatePreference('reminderLead', lead)}
+            style={styles.reminderLead}
+          />
+        </View>
+      </ListGroup>
     </Section>
   );
 }

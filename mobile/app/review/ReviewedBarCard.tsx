@@ -18,7 +18,9 @@ export function ReviewedBarCard({ bar }: ReviewedBarCardProps): ReactNode {
     <Card style={styles.card}>
       <Thumbnail url={bar.photoUrls[0]} />
       <View style={styles.text}>
-        <AppText variant="subheading">{bar.name}</AppText>
+        <AppText variant="subheading" numberOfLines={2}>
+          {bar.name}
+        </AppText>
         {neighbourhood && (
           <AppText variant="caption" color="textSecondary">
             {neighbourhood.name}

@@ -72,7 +72,7 @@ export function createFirestorePushGateway({
         newMessages.forEach((message) => handler(message));
       }
 
-      async function subscribe(): Promise<void> {
+      async function subscribeToInbox(): Promise<void> {
         const inbox = await openInbox();
         if (inbox !== null && isSubscribed) {
           unsubscribeFromInbox = inbox.subscribeToUnreceived({
@@ -82,7 +82,7 @@ export function createFirestorePushGateway({
         }
       }
 
-      runDetached('Push subscription', subscribe());
+      runDetached('Push subscription', subscribeToInbox());
       return () => {
         isSubscribed = false;
         unsubscribeFromInbox?.();

@@ -37,6 +37,6 @@ export type TextVariant = keyof typeof typography;
 
 export const fontScaleLimits = {
   default: 2,
-  /** For titles, and for labels in controls that share one row. */
+  /** For titles, controls and banners, which would otherwise crowd out the content. */
   compact: 1.3,
 };

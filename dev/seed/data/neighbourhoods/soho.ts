@@ -23,7 +23,7 @@ export const SOHO: SeedNeighbourhood = {
         name: 'Smoked Negroni',
         tastingNote: 'Bitter, strong, with a little lapsang',
       },
-      hours: [{ days: 'Mon-Sun', open: '17:00', close: '01:00' }],
+      hours: [{ days: 'Mon-Sun', open: '12:00', close: '01:00' }],
       reviewCountByRating: { 5: 34, 4: 9, 3: 2 },
     },
     {

@@ -2,7 +2,7 @@ import type { LatLng } from '@bramble/core';
 import L from 'leaflet';
 
 import {
-  BOUNDS_MARGIN_POINTS,
+  BOUNDS_MARGIN_PT,
   CAMERA_ANIMATION_MS,
 } from '../../../../mobile/lib/device/map/mapOptions';
 import type { MapCamera, MapInsets, MapViewport } from '../../../../mobile/lib/services';
@@ -18,7 +18,7 @@ export function moveCamera(
 ): void {
   const hasBounds = 'bounds' in camera;
   const points = hasBounds ? [camera.bounds.boundsSW, camera.bounds.boundsNE] : [camera.centre];
-  const margin = hasBounds ? BOUNDS_MARGIN_POINTS : 0;
+  const margin = hasBounds ? BOUNDS_MARGIN_PT : 0;
   map.flyToBounds(L.latLngBounds(points), {
     paddingTopLeft: [margin, insets.top + margin],
     paddingBottomRight: [margin, insets.bottom + margin],

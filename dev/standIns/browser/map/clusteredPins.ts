@@ -5,7 +5,7 @@ import { LEAFLET_ZOOM_OFFSET } from './camera';
 import { createButtonMarker, createTextElement } from './markers';
 import { fromPosition, type PinProperties } from '../../../../mobile/lib/device/map/mapFeatures';
 import {
-  CLUSTER_RADIUS_POINTS,
+  CLUSTER_RADIUS_PT,
   CLUSTER_MAX_ZOOM_LEVEL,
 } from '../../../../mobile/lib/device/map/mapOptions';
 import type { MapCamera } from '../../../../mobile/lib/services';
@@ -24,7 +24,7 @@ export function addClusteredPins(
   { onPinsPress, onClusterExpand }: PinHandlers,
 ): () => void {
   const clusterIndex = new Supercluster<PinProperties, object>({
-    radius: CLUSTER_RADIUS_POINTS,
+    radius: CLUSTER_RADIUS_PT,
     maxZoom: CLUSTER_MAX_ZOOM_LEVEL,
   }).load(features);
   const markerGroup = L.layerGroup().addTo(map);

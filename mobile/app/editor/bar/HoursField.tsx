@@ -41,7 +41,11 @@ export function HoursField(): ReactNode {
             <View key={weekday}>
               <ListRow
                 title={formatWeekday(weekday, 'long')}
-                value={formatDayHours(field.value, weekday).join('\n')}
+                value={
+                  field.value.length === 0
+                    ? translate('editor.bars.hours.unset')
+                    : formatDayHours(field.value, weekday).join('\n')
+                }
                 isExpanded={isExpanded}
                 trailing={
                   <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />

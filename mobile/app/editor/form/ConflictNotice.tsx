@@ -30,7 +30,11 @@ export function ConflictNotice({ onKeepEdits, onDiscardEdits }: ConflictNoticePr
           {translate('editor.form.conflict.message')}
         </AppText>
       </View>
-      <TextButton label={translate('editor.form.conflict.discardEdits')} onPress={onDiscardEdits} />
+      <TextButton
+        label={translate('editor.form.conflict.discardEdits')}
+        color="error"
+        onPress={onDiscardEdits}
+      />
       {/* A repeated tap on Save lands on this button, so it is the one that loses nothing. */}
       <Button label={translate('editor.form.conflict.keepEdits')} onPress={onKeepEdits} />
     </>

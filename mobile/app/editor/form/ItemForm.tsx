@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionConfirmation } from './ActionConfirmation';
 import { ConflictNotice } from './ConflictNotice';
-import { ErrorSummary } from './ErrorSummary';
 import { findFirstInvalidField } from './fieldErrors';
 import type { FormDefinition, StoredItem } from './formDefinition';
 import { SubmitButtons } from './SubmitButtons';
@@ -13,6 +12,7 @@ import { useItemActions } from './useItemActions';
 import { useVersionedForm } from './useVersionedForm';
 import { AppText } from '../../../components/AppText';
 import { DiscardGuard } from '../../../components/DiscardGuard';
+import { ErrorText } from '../../../components/ErrorText';
 import { Screen } from '../../../components/Screen';
 import { translate } from '../../../lib/i18n';
 import { spacing } from '../../../lib/theme';
@@ -61,7 +61,13 @@ export function ItemForm<Values extends FieldValues, Fields>({
     />
   ) : (
     <>
-      {invalidField && <ErrorSummary labelKey={invalidField.labelKey} />}
+      {invalidField && (
+        <ErrorText
+          message={translate('editor.form.checkField', { label: translate(invalidField.labelKey) })}
+          variant="captionBold"
+          align="center"
+        />
+      )}
       <SubmitButtons
         status={status}
         canSave={isDirty || storedItem === undefined}

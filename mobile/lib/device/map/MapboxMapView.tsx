@@ -14,9 +14,9 @@ import { ZOOM_LEVELS } from '../../mapZoom';
 import type { MapCamera, MapPin, MapViewProps } from '../../services';
 import { useTheme } from '../../theme';
 
-const LOGO_MARGIN_POINTS = 8;
+const LOGO_MARGIN_PT = 8;
 /** Beside the logo, since the locate button covers the opposite corner. */
-const ATTRIBUTION_LEFT_POINTS = 96;
+const ATTRIBUTION_LEFT_PT = 96;
 
 /** Must be called before MapboxMapView mounts. */
 export async function initializeMapbox(accessToken: string): Promise<void> {
@@ -58,7 +58,7 @@ export function MapboxMapView({
     onPinsPress?.(getCoincidentPinIds(pin, pins));
   }
 
-  const logoBottom = insets.bottom + LOGO_MARGIN_POINTS;
+  const logoBottom = insets.bottom + LOGO_MARGIN_PT;
   return (
     <MapView
       accessibilityLabel={accessibilityLabel}
@@ -72,8 +72,8 @@ export function MapboxMapView({
       pitchEnabled={false}
       rotateEnabled={false}
       scaleBarEnabled={false}
-      logoPosition={{ bottom: logoBottom, left: LOGO_MARGIN_POINTS }}
-      attributionPosition={{ bottom: logoBottom, left: ATTRIBUTION_LEFT_POINTS }}
+      logoPosition={{ bottom: logoBottom, left: LOGO_MARGIN_PT }}
+      attributionPosition={{ bottom: logoBottom, left: ATTRIBUTION_LEFT_PT }}
       onMapIdle={(state) => onViewportChange?.(toViewport(state))}
     >
       <Camera

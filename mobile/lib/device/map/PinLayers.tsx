@@ -4,7 +4,7 @@ import { type ReactElement, useMemo, useRef } from 'react';
 
 import { HALO_OPACITY, NUMBER_STYLE } from './layerStyles';
 import { buildPinFeatures } from './mapFeatures';
-import { CLUSTER_RADIUS_POINTS, CLUSTER_MAX_ZOOM_LEVEL } from './mapOptions';
+import { CLUSTER_RADIUS_PT, CLUSTER_MAX_ZOOM_LEVEL } from './mapOptions';
 import { findNearestFeature, resolvePinPress } from './pinPress';
 import barPin from '../../../assets/pins/bar.png';
 import savedPin from '../../../assets/pins/saved.png';
@@ -51,7 +51,7 @@ export function PinLayers({
         id="pins"
         shape={shape}
         cluster
-        clusterRadius={CLUSTER_RADIUS_POINTS}
+        clusterRadius={CLUSTER_RADIUS_PT}
         clusterMaxZoomLevel={CLUSTER_MAX_ZOOM_LEVEL}
         // Mapbox requires a value above clusterMaxZoomLevel.
         maxZoomLevel={CLUSTER_MAX_ZOOM_LEVEL + 1}

@@ -1,7 +1,7 @@
 import type { CameraStop, MapState } from '@rnmapbox/maps';
 
 import { fromPosition, toPosition } from './mapFeatures';
-import { BOUNDS_MARGIN_POINTS } from './mapOptions';
+import { BOUNDS_MARGIN_PT } from './mapOptions';
 import type { MapCamera, MapInsets, MapViewport } from '../../services';
 
 const NO_PADDING = { paddingTop: 0, paddingBottom: 0, paddingLeft: 0, paddingRight: 0 };
@@ -19,10 +19,10 @@ export function buildCameraStop(camera: MapCamera, insets: MapInsets): CameraSto
   return {
     bounds: { ne: toPosition(boundsNE), sw: toPosition(boundsSW) },
     padding: {
-      paddingTop: insets.top + BOUNDS_MARGIN_POINTS,
-      paddingBottom: insets.bottom + BOUNDS_MARGIN_POINTS,
-      paddingLeft: BOUNDS_MARGIN_POINTS,
-      paddingRight: BOUNDS_MARGIN_POINTS,
+      paddingTop: insets.top + BOUNDS_MARGIN_PT,
+      paddingBottom: insets.bottom + BOUNDS_MARGIN_PT,
+      paddingLeft: BOUNDS_MARGIN_PT,
+      paddingRight: BOUNDS_MARGIN_PT,
     },
   };
 }

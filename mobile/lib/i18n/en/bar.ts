@@ -26,6 +26,5 @@ export const bar = {
   missing: {
     title: 'No longer listed',
     message: 'This bar has left the guide, but there are plenty more to try.',
-    action: 'Explore the map',
   },
 };

@@ -7,6 +7,7 @@ export const common = {
   done: 'Done',
   loading: 'Loading',
   offline: 'Offline',
+  openMap: 'Explore the map',
   openSettings: 'Open Settings',
   optional: 'Optional',
   page: 'Page %{page} of %{pageCount}',
@@ -24,7 +25,7 @@ export const common = {
   },
   offlineState: {
     title: 'You’re offline',
-    message: 'We’ll load this as soon as you have a signal again.',
+    message: 'We’ll load this when you have a signal.',
   },
   errorState: {
     title: 'That didn’t load',

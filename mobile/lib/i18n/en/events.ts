@@ -11,7 +11,6 @@ export const events = {
   states: { inProgress: 'On now', ended: 'Ended', cancelled: 'Cancelled' },
   count: { zero: 'No events', one: '1 event', other: '%{count} events' },
   openCalendar: 'See what’s on',
-  openMap: 'Explore the map',
   schedule: {
     range: '%{start} to %{end}',
     midnight: 'midnight',

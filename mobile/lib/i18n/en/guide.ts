@@ -5,12 +5,11 @@ export const guide = {
   empty: {
     title: 'Nothing saved yet',
     message: 'Tap the bookmark on any bar to keep it here, even when you have no signal.',
-    action: 'Explore the map',
   },
   guest: {
     savedBars: {
       title: 'Keep your favourites close',
-      message: 'Sign in to save bars and plan a night out, even when you have no signal.',
+      message: 'Sign in to save bars and plan a night out.',
     },
     myEvents: {
       title: 'Never miss a good night',

@@ -41,7 +41,7 @@ export const map = {
     unavailable: { title: 'We can’t find you', message: 'Showing central London for now.' },
     far: {
       title: 'You’re outside London',
-      message: 'Here are the best for your next visit.',
+      message: 'Showing the top-rated bars.',
     },
   },
   noMap: {

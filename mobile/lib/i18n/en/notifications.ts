@@ -8,7 +8,7 @@ export const notifications = {
   push: {
     newBar: { title: 'New bar: %{name}', body: 'Just added to the guide. Take a look.' },
     newEvent: { title: 'New event: %{name}', body: 'Follow it and we’ll remind you.' },
-    eventChanged: { title: 'Change of plan: %{name}', body: 'The time or venue has changed.' },
+    eventChanged: { title: 'Change of plan: %{name}', body: 'Check the latest time and venue.' },
     eventCancelled: { title: 'Cancelled: %{name}', body: 'Sorry, this one isn’t going ahead.' },
   },
   summary: {

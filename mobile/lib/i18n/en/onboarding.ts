@@ -11,7 +11,7 @@ export const onboarding = {
     message: 'Masterclasses, take-overs, parties and festivals, all in one calendar.',
   },
   guide: {
-    title: 'Keep a guide of your own',
+    title: 'Keep a guide of your\u00A0own',
     message: 'Save your favourites and plan a night out. It works in basement bars too.',
   },
   nearby: {
@@ -20,7 +20,7 @@ export const onboarding = {
     allow: 'Use my location',
   },
   alerts: {
-    title: 'Never miss a good night',
+    title: 'Never miss a good\u00A0night',
     message: 'Get a nudge before events you follow, and hear when new bars open.',
     allow: 'Turn on notifications',
   },

@@ -32,7 +32,7 @@ export const plan = {
   leg: {
     start: 'Start here',
     walk: 'Walk about %{minutes} min',
-    transport: 'Take the Tube or a cab',
+    transport: 'Or take the Tube or a cab',
     directions: 'Directions to %{name}',
   },
   stop: {

@@ -63,7 +63,7 @@ export function createCatalogSync({
     retryTimer.scheduleRetry();
   }
 
-  function subscribe(): Unsubscribe {
+  function subscribeToChanges(): Unsubscribe {
     const { cursors } = getCatalog();
     const itemSubscriptions = catalogCollectionSchema.options.map((name) =>
       subscribeToCatalogChanges(firebase, name, cursors[name], {
@@ -89,7 +89,7 @@ export function createCatalogSync({
       if (isActive && isFullFetchDue(getCatalog())) {
         setCatalog(await fetchCatalog(firebase));
       }
-      unsubscribe = isActive ? subscribe() : undefined;
+      unsubscribe = isActive ? subscribeToChanges() : undefined;
     } catch (error) {
       handleError(error);
     }

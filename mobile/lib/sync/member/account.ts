@@ -68,7 +68,7 @@ export function createAccount(context: AppContext): Account {
     if (getCurrentUserId(firebase) === repository.userId) {
       await endSession();
     }
-    await repository.clearUnsentWork();
+    await repository.clearQueueAndDrafts();
     showToast('info', translate('notifications.accountDeleted'));
   }
 

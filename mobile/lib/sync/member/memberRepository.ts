@@ -25,7 +25,7 @@ export interface MemberRepository {
   /** Resets the store to a guest's, removes the personal cache and ignores later updates. */
   clearCache: () => Promise<void>;
   /** Removes the queue and the review drafts, which clearCache leaves for the next sign-in. */
-  clearUnsentWork: () => Promise<void>;
+  clearQueueAndDrafts: () => Promise<void>;
 }
 
 /** Each field has its own key, so a failed cache write cannot touch the queue. */
@@ -101,7 +101,7 @@ export async function openMemberRepository(
       stores.member.setState(GUEST_STATE);
       await Promise.all([storedFields.serverData.write(null), storedFields.nightPlan.write(null)]);
     },
-    async clearUnsentWork() {
+    async clearQueueAndDrafts() {
       await Promise.all([
         storedFields.queueEntries.write(null),
         storedFields.reviewDrafts.write(null),

@@ -11,7 +11,7 @@ export interface SessionManager {
   /** Opens the session of the member who was signed in last, from storage alone. */
   restoreSession: () => Promise<void>;
   /** Keeps the session equal to Firebase Auth's user until it is unsubscribed. */
-  followAuth: () => Unsubscribe;
+  startAuthSync: () => Unsubscribe;
   /** Resolves once the session belongs to Firebase Auth's current user. */
   syncWithAuth: () => Promise<void>;
   /** Connects or disconnects the session to match the connection store. */
@@ -26,12 +26,12 @@ export function createSessionManager(
 ): SessionManager {
   const { services, stores } = context;
   let session: MemberSession | null = null;
-  let isFollowingAuth = false;
+  let isAuthSyncActive = false;
 
   function updateConnection(): void {
     // Before Auth is restored, the listeners would be refused as a guest's.
     if (
-      isFollowingAuth &&
+      isAuthSyncActive &&
       stores.startup.getState().isAuthRestored &&
       stores.connection.getState().isConnected
     ) {
@@ -67,13 +67,13 @@ export function createSessionManager(
 
   return {
     restoreSession: () => openSession(stores.settings.getState().lastUserId),
-    followAuth() {
-      isFollowingAuth = true;
+    startAuthSync() {
+      isAuthSyncActive = true;
       const unsubscribe = subscribeToAuth(services.firebase, () =>
         runDetached('Session change', syncWithAuth()),
       );
       return () => {
-        isFollowingAuth = false;
+        isAuthSyncActive = false;
         unsubscribe();
         session?.close();
         stores.startup.setState({ isAuthRestored: false });
