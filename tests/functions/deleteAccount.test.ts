@@ -8,7 +8,7 @@ const SUBCOLLECTIONS = ['savedBars', 'followedEvents', 'blockedUsers', 'pushMess
 const USER_NOT_FOUND = { code: 'auth/user-not-found' };
 
 /** Returns the path of every document whose path or fields contain userId. */
-async function findDocumentsNaming(userId: string) {
+async function findDocumentsWithUserId(userId: string) {
   const queries = [
     ...(await adminFirestore.listCollections()),
     ...SUBCOLLECTIONS.map((name) => adminFirestore.collectionGroup(name)),
@@ -73,7 +73,7 @@ test.each(SUBCOLLECTIONS)('deleteAccount deletes the %s subcollection', async (n
 
   await member.api.deleteAccount();
 
-  expect(await findDocumentsNaming(member.userId)).toEqual([]);
+  expect(await findDocumentsWithUserId(member.userId)).toEqual([]);
 });
 
 test("deleteAccount deletes only the member's device tokens", async () => {
@@ -113,7 +113,7 @@ test("deleteAccount deletes the moderation records of the member's review", asyn
 
   await author.api.deleteAccount();
 
-  expect(await findDocumentsNaming(author.userId)).toEqual([]);
+  expect(await findDocumentsWithUserId(author.userId)).toEqual([]);
   expect(await getRatingTotals(bar.id)).toEqual({ ratingSum: 0, ratingCount: 0 });
 });
 
@@ -125,7 +125,7 @@ test('deleteAccount makes a review visible when it deletes its last report', asy
   await reporter.api.deleteAccount();
 
   expect(await getDocument(`reviews/${review.id}`)).toMatchObject({ status: 'visible' });
-  expect(await findDocumentsNaming(reporter.userId)).toEqual([]);
+  expect(await findDocumentsWithUserId(reporter.userId)).toEqual([]);
 });
 
 test("deleteAccount leaves a review reported while another member's report remains", async () => {
@@ -148,7 +148,7 @@ describe('with 600 saved bars and 100 reviews', () => {
 
     await member.api.deleteAccount();
 
-    expect(await findDocumentsNaming(member.userId)).toEqual([]);
+    expect(await findDocumentsWithUserId(member.userId)).toEqual([]);
     expect(await listDocuments('bars')).toMatchObject(EXPECTED_BARS);
     expect(await listDocuments('reviews')).toHaveLength(100);
   });
@@ -163,7 +163,7 @@ describe('with 600 saved bars and 100 reviews', () => {
 
     await member.api.deleteAccount();
 
-    expect(await findDocumentsNaming(member.userId)).toEqual([]);
+    expect(await findDocumentsWithUserId(member.userId)).toEqual([]);
     expect(await listDocuments('bars')).toMatchObject(EXPECTED_BARS);
   });
 });

@@ -1,9 +1,7 @@
-import type { CatalogEvent } from '@bramble/core';
 import { addHours } from 'date-fns/addHours';
 
 import { buildSaveEventRequest, PAST_START_AT } from '../support/callables';
-import { createBar, createEvent } from '../support/documents';
-import { adminFirestore } from '../support/emulators';
+import { createBar, createEvent, createFollowedEvent } from '../support/documents';
 import { createSubscriber, getDeliveredMessages } from '../support/pushJobs';
 import { createTestEditor, type TestUser } from '../support/testUsers';
 
@@ -17,17 +15,9 @@ beforeEach(async () => {
   follower = await createSubscriber({ notifyNewEvents: false });
 });
 
-async function createFollowedEvent(overrides: Partial<CatalogEvent> = {}) {
-  const event = await createEvent(overrides);
-  await adminFirestore
-    .doc(`users/${follower.userId}/followedEvents/${event.id}`)
-    .set({ userId: follower.userId, eventId: event.id, followedAt: new Date(), reminderIds: [] });
-  return event;
-}
-
 describe('eventCancelled', () => {
   test('is sent once to a follower when cancelEvent is repeated', async () => {
-    const event = await createFollowedEvent({ title: 'Gin Night' });
+    const event = await createFollowedEvent(follower.userId, { title: 'Gin Night' });
 
     await editor.api.cancelEvent({ eventId: event.id });
     await editor.api.cancelEvent({ eventId: event.id });
@@ -39,7 +29,7 @@ describe('eventCancelled', () => {
 
   test('is not sent to members who do not follow the event', async () => {
     const subscriber = await createSubscriber();
-    await createFollowedEvent();
+    await createFollowedEvent(follower.userId);
     const unfollowedEvent = await createEvent();
 
     await editor.api.cancelEvent({ eventId: unfollowedEvent.id });
@@ -49,7 +39,7 @@ describe('eventCancelled', () => {
   });
 
   test('is sent when an upcoming event is archived', async () => {
-    const event = await createFollowedEvent();
+    const event = await createFollowedEvent(follower.userId);
 
     await editor.api.archive({ collection: 'events', id: event.id });
 
@@ -60,7 +50,7 @@ describe('eventCancelled', () => {
     ['past', { startAt: PAST_START_AT }],
     ['cancelled', { status: 'cancelled' }],
   ] as const)('is not sent when a %s event is archived', async (_description, overrides) => {
-    const event = await createFollowedEvent(overrides);
+    const event = await createFollowedEvent(follower.userId, overrides);
 
     await editor.api.archive({ collection: 'events', id: event.id });
 
@@ -76,7 +66,7 @@ describe('eventChanged', () => {
     ['barId', 'bar-1'],
   ])('is sent once when a save that changes %s is repeated', async (field, value) => {
     await createBar({ id: 'bar-1' });
-    const event = await createFollowedEvent({ startAt: START_AT });
+    const event = await createFollowedEvent(follower.userId, { startAt: START_AT });
     const request = buildSaveEventRequest(event, { [field]: value });
 
     await editor.api.saveEvent(request);
@@ -88,7 +78,7 @@ describe('eventChanged', () => {
   });
 
   test('is sent for each of two venue changes', async () => {
-    const event = await createFollowedEvent();
+    const event = await createFollowedEvent(follower.userId);
 
     await editor.api.saveEvent(buildSaveEventRequest(event, { venueText: 'Hall A' }));
     await editor.api.saveEvent(
@@ -99,7 +89,7 @@ describe('eventChanged', () => {
   });
 
   test('is sent when a cancelled event is published again', async () => {
-    const event = await createFollowedEvent({ status: 'cancelled' });
+    const event = await createFollowedEvent(follower.userId, { status: 'cancelled' });
 
     await editor.api.publishEvent({ eventId: event.id });
 
@@ -107,7 +97,7 @@ describe('eventChanged', () => {
   });
 
   test('is not sent when only the description changes', async () => {
-    const event = await createFollowedEvent();
+    const event = await createFollowedEvent(follower.userId);
 
     await editor.api.saveEvent(buildSaveEventRequest(event, { description: 'Reworded.' }));
 
@@ -120,7 +110,7 @@ describe('eventChanged', () => {
   ] as const)(
     'is not sent when the venue of a %s event changes',
     async (_description, overrides) => {
-      const event = await createFollowedEvent(overrides);
+      const event = await createFollowedEvent(follower.userId, overrides);
 
       await editor.api.saveEvent(buildSaveEventRequest(event, { venueText: 'Hall A' }));
 

@@ -94,3 +94,9 @@ test('bar detail of a missing bar', async ({ page }) => {
   await expect(page.getByText('No longer listed')).toBeVisible();
   await captureScreen(page, 'bar-missing');
 });
+
+test('bar detail without photos', async ({ page }) => {
+  await openPreview(page, '/bar/wet-paint');
+  await expect(page.getByRole('heading', { name: 'Wet Paint' })).toBeVisible();
+  await captureScreen(page, 'bar-without-photos');
+});

@@ -82,7 +82,7 @@ test('bar form', async ({ page }) => {
   await pressButton(page, 'Save changes');
   await expect(page.getByRole('button', { name: 'Keep my edits' })).toBeVisible();
   await captureScreen(page, 'editor-conflict');
-  await pressButton(page, 'Drop my edits');
+  await pressButton(page, 'Discard my edits');
   await pressButton(page, 'Back');
   await pressButton(page, 'New bar');
   await page.getByLabel('Latitude').fill('51.5131');
@@ -99,7 +99,7 @@ test('event and neighbourhood forms', async ({ page, context }) => {
   await page.getByRole('searchbox').fill('Stirred Classics');
   await pressButton(page, /^Stirred Classics/);
   await captureScreen(page, 'editor-event');
-  await scrollToTop(page.getByText('When and where'));
+  await scrollToTop(page.getByText('Where and when'));
   await captureScreen(page, 'editor-event-schedule');
   await pressButton(page, /^The Copper Heron,/);
   await captureScreen(page, 'editor-event-bar-picker');

@@ -22,6 +22,14 @@ async function confirmPicker(page: Page, title: string, value: string) {
   await pressButton(page, 'Done');
 }
 
+/** Starts tomorrow, so that time is never in the past. */
+async function selectStart(page: Page, time: string) {
+  await pressButton(page, /^Day,/);
+  await confirmPicker(page, 'Day', addDaysToDate(getLondonTime(new Date()).date, 1));
+  await pressButton(page, /^Start,/);
+  await confirmPicker(page, 'Start', time);
+}
+
 /** Archives a bar as the editor, from outside the page. */
 async function archiveBar(id: string) {
   const app = initializeApp(EMULATOR_FIREBASE_OPTIONS, id);
@@ -44,10 +52,7 @@ test('plan a night', async ({ page }) => {
 
   await pressButton(page, /^Plan a night/);
   await captureScreen(page, 'plan-form');
-  await pressButton(page, /^Day,/);
-  await confirmPicker(page, 'Day', addDaysToDate(getLondonTime(new Date()).date, 1));
-  await pressButton(page, /^Start,/);
-  await confirmPicker(page, 'Start', '15:00');
+  await selectStart(page, '15:00');
   await toggleBars(page, ['Third Shift']);
   await pressButton(page, 'Find my route');
   await captureScreen(page, 'plan-form-error');
@@ -57,7 +62,6 @@ test('plan a night', async ({ page }) => {
   await pressButton(page, 'Find my route');
   await captureScreen(page, 'plan-conflict');
   await pressButton(page, 'Remove Third Shift');
-  await captureScreen(page, 'plan');
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Clear plan' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'plan-timeline-offline');
@@ -72,4 +76,17 @@ test('plan a night', async ({ page }) => {
   await archiveBar('the-gilt-room');
   await expect(page.getByText('2 bars have left the guide')).toBeVisible();
   await captureScreen(page, 'plan-too-few-bars');
+});
+
+test('an evening of three nearby bars', async ({ page }) => {
+  await openPreviewAs(page, TEST_LOGINS.member);
+  await openTab(page, 'Map');
+  await expect(page.getByLabel(/^Saved pin/).first()).toBeAttached();
+  await captureScreen(page, 'map-saved-pins');
+  await openTab(page, 'My Guide');
+  await pressButton(page, /^Plan a night/);
+  await selectStart(page, '19:00');
+  await toggleBars(page, ['Violet Ledger', 'Coster & Lime', 'The Gilt Room']);
+  await pressButton(page, 'Find my route');
+  await captureScreen(page, 'plan');
 });

@@ -60,3 +60,8 @@ export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
 export function createTestEditor() {
   return createTestUser({ role: 'editor', displayName: 'Test Editor' });
 }
+
+export async function archiveBar({ id }: { id: string }) {
+  const editor = await createTestEditor();
+  await editor.api.archive({ collection: 'bars', id });
+}

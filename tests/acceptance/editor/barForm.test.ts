@@ -53,21 +53,26 @@ test('creates a draft from typed values on a phone without a map', async () => {
   ]);
 });
 
-test('takes the position from the centre of the map and suggests its neighbourhood', async () => {
-  const shoreditch = await createNeighbourhood(SHOREDITCH);
+test('takes the position from the centre of the map', async () => {
   const bar = await openBarForm();
 
   await pressButton('Set position on map');
   moveMap({ centre: { lat: 51.526123456, lng: -0.081987654 } });
   await pressButton('Use this position');
+  await saveForm();
+
+  expect(await getBar(bar.id)).toMatchObject({ lat: 51.52612, lng: -0.08199 });
+});
+
+test('suggests the neighbourhood at the position', async () => {
+  const shoreditch = await createNeighbourhood(SHOREDITCH);
+  const bar = await openBarForm();
+
+  await fillFields({ Latitude: '51.526', Longitude: '-0.082' });
   await pressButton('Use Shoreditch, Suggested from the position');
   await saveForm();
 
-  expect(await getBar(bar.id)).toMatchObject({
-    lat: 51.52612,
-    lng: -0.08199,
-    neighbourhoodId: shoreditch.id,
-  });
+  expect(await getBar(bar.id)).toMatchObject({ neighbourhoodId: shoreditch.id });
 });
 
 test('copies a split shift over the hours of other days', async () => {

@@ -79,13 +79,21 @@ describe('lists', () => {
     await expectRowLabels(['Platform Nine, Soho, Archived']);
   });
 
-  test('search ignores accents, and narrows the list and the counts', async () => {
+  test('search ignores accents', async () => {
     await createBarOfEachStatus();
     await openConsole('Bars');
 
     await fillField('Search bars', 'cafe');
 
     await expectRowLabels(['Café Lumière, Soho, Published']);
+  });
+
+  test('the status chips count the search results', async () => {
+    await createBarOfEachStatus();
+    await openConsole('Bars');
+
+    await fillField('Search bars', 'cafe');
+
     expect(screen.getByRole('button', { name: 'All 1' })).toBeSelected();
   });
 
@@ -126,7 +134,15 @@ describe('states', () => {
     expect(screen.getByRole('button', { name: 'New event' })).toBeOnTheScreen();
   });
 
-  test('needs a connection while offline, and returns on reconnection', async () => {
+  test('says that it needs a connection while offline', async () => {
+    const { phone } = await openConsole('Bars');
+
+    act(() => phone.connectivity.setConnected(false));
+
+    expect(await screen.findByText('The console needs a connection')).toBeOnTheScreen();
+  });
+
+  test('shows the current lists after a reconnect', async () => {
     await createBar({ name: 'Zest' });
     const { phone } = await openConsole('Bars');
     await expectRowLabels(['Zest, Soho, Published']);

@@ -13,15 +13,24 @@ import {
 } from '../../support/documents';
 import { createSubscriber, getDeliveredMessages } from '../../support/pushJobs';
 
-test('a first publish saves the edits, then notifies subscribers as its confirmation states', async () => {
+test('the confirmation of a first publish says who is notified', async () => {
+  await createDraftBar({ name: 'Cordial' });
+  await openForm('Bars', 'Cordial');
+
+  await pressButton('Publish');
+
+  expect(
+    await screen.findByText('Members who have “New bars” turned on will get one notification.'),
+  ).toBeOnTheScreen();
+});
+
+test('the push of a first publish carries the unsaved edits', async () => {
   const subscriber = await createSubscriber();
   await createDraftBar({ name: 'Cordial' });
   await openForm('Bars', 'Cordial');
   await fillField('Name', 'Cordial Club');
 
-  await pressButton('Publish');
-  await screen.findByText('Members who have “New bars” turned on will get one notification.');
-  await pressButton('Publish now');
+  await confirmPublish();
 
   await screen.findByText('Published to the guide');
   expect(await getDeliveredMessages(subscriber)).toMatchObject([

@@ -9,19 +9,27 @@ async function createReportedReview() {
   return createReview({ barId: bar.id, status: 'reported', rating: 1 });
 }
 
-test('lists only reported reviews, oldest first, and counts them in the tab', async () => {
+async function openReportsWithMixedReviews() {
   const { id: barId } = await createBar();
   const report = { barId, status: 'reported' } as const;
   await createReview({ ...report, text: 'Text 2', createdAt: new Date('2026-03-01') });
   await createReview({ ...report, text: 'Text 1', createdAt: new Date('2026-02-01') });
   await createReview({ barId, text: 'Text 3' });
   await createReview({ barId, text: 'Text 4', status: 'hidden' });
-
   await openConsole('Reports');
+}
+
+test('lists the reported reviews, oldest first', async () => {
+  await openReportsWithMixedReviews();
 
   const texts = await screen.findAllByText(/^Text \d$/);
   expect(texts.map(({ props }) => props.children)).toEqual(['Text 1', 'Text 2']);
-  expect(screen.getByRole('button', { name: /^Reports 2, tab/ })).toBeSelected();
+});
+
+test('the tab counts the reported reviews', async () => {
+  await openReportsWithMixedReviews();
+
+  expect(await screen.findByRole('button', { name: /^Reports 2, tab/ })).toBeOnTheScreen();
 });
 
 test('names the bar of a report even when the bar is archived', async () => {

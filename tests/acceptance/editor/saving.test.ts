@@ -103,12 +103,19 @@ test('a rating change neither resets the form nor refuses its save', async () =>
   expect(await getBar(bar.id)).toMatchObject({ name: 'Cordial Club', ratingSum: 5 });
 });
 
-test('going offline disables Save and keeps the edits for the reconnection', async () => {
+test('going offline disables Save', async () => {
+  const { phone } = await editBarName();
+
+  act(() => phone.connectivity.setConnected(false));
+
+  expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
+});
+
+test('edits made before going offline can be saved after a reconnect', async () => {
   const { bar, phone } = await editBarName();
 
   act(() => phone.connectivity.setConnected(false));
   await screen.findByText('Saving needs a connection. Your edits will stay here.');
-  expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
   act(() => phone.connectivity.setConnected(true));
   await waitForLatestSnapshot(bar);
   await saveForm();
@@ -149,10 +156,10 @@ describe("another editor's newer save", () => {
     });
   });
 
-  test('"Drop my edits" loads the newer version', async () => {
+  test('"Discard my edits" loads the newer version', async () => {
     await causeConflict();
 
-    await pressButton('Drop my edits');
+    await pressButton('Discard my edits');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Cordial');
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('1 New Street');

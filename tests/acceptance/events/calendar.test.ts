@@ -55,12 +55,16 @@ describe('acceptance check 5: calendar', () => {
 });
 
 describe('month grid', () => {
-  test('starts with today selected and the past disabled', async () => {
+  test('starts with today selected', async () => {
     await launchCalendar();
 
     expect(await findButton('Today, Friday 8 January, No events')).toBeSelected();
-    expect(await findButton('Thursday 7 January')).toBeDisabled();
-    expect(await findButton('Previous month')).toBeDisabled();
+  });
+
+  test.each(['Thursday 7 January', 'Previous month'])('disables "%s" as past', async (name) => {
+    await launchCalendar();
+
+    expect(await findButton(name)).toBeDisabled();
   });
 
   test('Next month selects the first day of that month with events', async () => {

@@ -11,7 +11,7 @@ import {
 } from './helpers';
 import { pressButton } from '../../support/app';
 import { buildDailyHours } from '../../support/builders';
-import { createTestEditor } from '../../support/testUsers';
+import { archiveBar } from '../../support/testUsers';
 
 const THIRD_SHIFT = buildBarAt('Third Shift', 0.37, { hours: buildDailyHours('23:00', '05:00') });
 
@@ -75,11 +75,6 @@ describe('an infeasible plan', () => {
 });
 
 describe('a bar archived after planning', () => {
-  async function archiveBar({ id }) {
-    const editor = await createTestEditor();
-    await editor.api.archive({ collection: 'bars', id });
-  }
-
   test('is dropped with a notice', async () => {
     const { bars } = await createPlan([ALDER, BIRCH, CEDAR]);
 

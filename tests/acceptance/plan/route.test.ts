@@ -85,7 +85,7 @@ test('a leg over 30 minutes suggests transport', async () => {
   await createPlan([ALDER, DISTANT_BAR]);
 
   expect(screen.getByText('Walk about 40 min')).toBeOnTheScreen();
-  expect(screen.getByText('Take the Tube or a cab')).toBeOnTheScreen();
+  expect(screen.getByText('Or take the Tube or a cab')).toBeOnTheScreen();
 });
 
 test.each([

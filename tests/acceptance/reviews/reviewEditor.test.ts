@@ -30,14 +30,21 @@ async function openEmptyEditor() {
   return phone;
 }
 
-test('selecting a star checks it, shows its word and plays a haptic', async () => {
+test('selecting a star shows its rating', async () => {
   await openEmptyEditor();
-  jest.mocked(impactAsync).mockClear();
 
   await selectRating(4);
 
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('4 stars, Very good');
   expect(screen.getByText('Very good')).toBeOnTheScreen();
+});
+
+test('selecting a star plays a haptic', async () => {
+  await openEmptyEditor();
+  jest.mocked(impactAsync).mockClear();
+
+  await selectRating(4);
+
   expect(impactAsync).toHaveBeenCalledTimes(1);
 });
 

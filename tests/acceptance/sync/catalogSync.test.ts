@@ -9,7 +9,7 @@ import { createBar } from '../../support/documents';
 import { adminFirestore } from '../../support/emulators';
 import { expectPins } from '../../support/FakeMapView';
 import { createTestPhone } from '../../support/testPhone';
-import { createTestEditor } from '../../support/testUsers';
+import { archiveBar, createTestEditor } from '../../support/testUsers';
 
 async function launchWithBars() {
   const bar = await createBar({ name: 'Casa Toronja' });
@@ -18,12 +18,6 @@ async function launchWithBars() {
   await launchApp(phone);
   await waitForCache(phone);
   return { phone, bar };
-}
-
-async function archiveBar(id: string) {
-  const editor = await createTestEditor();
-  await editor.api.archive({ collection: 'bars', id });
-  return editor;
 }
 
 test('a new bar reaches a running app', async () => {
@@ -37,7 +31,7 @@ test('a new bar reaches a running app', async () => {
 test('an archived bar leaves a running app', async () => {
   const { bar } = await launchWithBars();
 
-  await archiveBar(bar.id);
+  await archiveBar(bar);
 
   await expectPins(['Violet Ledger']);
 });
@@ -45,7 +39,7 @@ test('an archived bar leaves a running app', async () => {
 test('an archived bar leaves an app that was closed at the time', async () => {
   const { phone, bar } = await launchWithBars();
   screen.unmount();
-  await archiveBar(bar.id);
+  await archiveBar(bar);
 
   await launchApp(phone);
 
@@ -54,7 +48,8 @@ test('an archived bar leaves an app that was closed at the time', async () => {
 
 test('an archived bar returns when it is published again', async () => {
   const { bar } = await launchWithBars();
-  const editor = await archiveBar(bar.id);
+  const editor = await createTestEditor();
+  await archiveBar(bar);
   await expectPins(['Violet Ledger']);
 
   await editor.api.publishBar({ barId: bar.id });

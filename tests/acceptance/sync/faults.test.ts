@@ -14,7 +14,7 @@ import { createBar, listDocuments } from '../../support/documents';
 import { adminAuth, createFirebaseClient } from '../../support/emulators';
 import { expectPins, FakeMapView } from '../../support/FakeMapView';
 import { createMemberPhone, createTestPhone, signInPhone } from '../../support/testPhone';
-import { createTestEditor, createTestUser } from '../../support/testUsers';
+import { archiveBar, createTestUser } from '../../support/testUsers';
 import { captureWarnings } from '../../support/warnings';
 
 function rejectWrite() {
@@ -192,7 +192,7 @@ test('the text of a review whose bar was archived meanwhile is offered in Profil
   await userEvent.press(await screen.findByRole('radio', { name: /^4 stars/ }));
   await fillField('What stood out?', 'Worth the stairs.');
   await pressButton('Save review');
-  await (await createTestEditor()).api.archive({ collection: 'bars', id: bar.id });
+  await archiveBar(bar);
   phone.connectivity.setConnected(true);
   await screen.findByText(/kept the draft/);
 
