@@ -54,6 +54,7 @@ export function SegmentedControl<Value extends string | number>({
             style={[styles.touchTarget, styles[segmentWidth]]}
           >
             <View
+              aria-hidden
               style={[
                 styles.segment,
                 segmentWidth === 'content' && styles.paddedSegment,

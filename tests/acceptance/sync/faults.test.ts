@@ -185,6 +185,7 @@ test('an interrupted account deletion is finished at the next launch', async () 
 });
 
 test('the text of a review whose bar was archived meanwhile is offered in Profile', async () => {
+  captureWarnings();
   const bar = await createBar();
   const { phone } = await launchAsMember({ url: `bramble://bar/${bar.id}` });
   phone.connectivity.setConnected(false);
