@@ -11,6 +11,9 @@ import { createCatalogCache } from '../../mobile/lib/sync/catalog/catalogCache';
 import { openMemberRepository } from '../../mobile/lib/sync/member/memberRepository';
 import { createStoredSettings } from '../../mobile/lib/sync/settings';
 
+// The Firestore emulator occasionally reorders or corrupts the messages of a listen stream.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
 beforeEach(() => {
