@@ -10,6 +10,9 @@ import type { z } from 'zod';
 import { logError } from '../logging';
 import type { Unsubscribe } from '../services';
 
+/** A repeated query starts with a cached snapshot, so only a lasting one means a lost connection. */
+export const DISCONNECT_TIMEOUT_MS = 5000;
+
 export interface Observer<Value> {
   /** Receives only values that the server has confirmed. */
   onValue: (value: Value) => void;
@@ -51,16 +54,25 @@ export function subscribeToQuery<Item>(
   schema: z.ZodType<Item>,
   observer: Observer<Item[]>,
 ): Unsubscribe {
-  return onSnapshot(
+  let disconnectTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function handleSnapshot(snapshot: QuerySnapshot): void {
+    clearTimeout(disconnectTimer);
+    if (isServerConfirmed(snapshot.metadata)) {
+      observer.onValue(parseDocuments(snapshot, schema));
+    } else if (snapshot.metadata.fromCache && observer.onDisconnect) {
+      disconnectTimer = setTimeout(observer.onDisconnect, DISCONNECT_TIMEOUT_MS);
+    }
+  }
+
+  const unsubscribe = onSnapshot(
     query,
     { includeMetadataChanges: true },
-    (snapshot) => {
-      if (isServerConfirmed(snapshot.metadata)) {
-        observer.onValue(parseDocuments(snapshot, schema));
-      } else if (snapshot.metadata.fromCache) {
-        observer.onDisconnect?.();
-      }
-    },
+    handleSnapshot,
     observer.onError,
   );
+  return () => {
+    clearTimeout(disconnectTimer);
+    unsubscribe();
+  };
 }

@@ -118,11 +118,13 @@ test('a reconnect never reports the server as unreachable', async () => {
   stores.connection.subscribe(({ serverStatus }) => serverStatuses.add(serverStatus));
   const stopRuntime = start();
   await waitForCache(phone);
+  await createBar();
+  await waitFor(() => expect(stores.catalog.getState().bars.size).toBe(1));
 
   phone.connectivity.setConnected(false);
   await createBar();
   phone.connectivity.setConnected(true);
-  await waitFor(() => expect(stores.catalog.getState().bars.size).toBe(1));
+  await waitFor(() => expect(stores.catalog.getState().bars.size).toBe(2));
   stopRuntime();
 
   expect([...serverStatuses]).toEqual(['reachable']);

@@ -71,7 +71,7 @@ export function createCatalogSync({
         onError: handleError,
       }),
     );
-    // No other query shares these documents, so a cached snapshot here means a lost connection.
+    // The listeners share one connection, so this one reports its state for all of them.
     const tombstoneSubscription = subscribeToTombstones(firebase, cursors.tombstones, {
       onValue: (tombstones) => {
         stores.connection.setState({ serverStatus: 'reachable' });
