@@ -90,3 +90,11 @@ test('createProfile rejects the unexpired ID token of a deleted member', async (
   await expect(call).rejects.toMatchObject(buildError('unauthenticated', 'accountDeleted'));
   expect(await listDocuments('users')).toEqual([]);
 });
+
+test('createProfile responds with the stored profile', async () => {
+  const member = await createTestUser({ displayName: 'Stored Name' });
+
+  const response = await member.api.createProfile({ displayName: 'New Name', distanceUnit: 'mi' });
+
+  expect(response).toMatchObject({ id: member.userId, displayName: 'Stored Name' });
+});

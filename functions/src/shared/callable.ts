@@ -18,7 +18,7 @@ function parsePayload<Payload>(schema: z.ZodType<Payload>, data: unknown): Paylo
 /** Defines a callable that requires a signed-in caller and then parses its payload. */
 export function defineMemberCallable<Payload>(
   schema: z.ZodType<Payload>,
-  handleCall: (payload: Payload, userId: string) => Promise<void>,
+  handleCall: (payload: Payload, userId: string) => Promise<unknown>,
 ): HttpsFunction {
   return onCall({ region: FUNCTIONS_REGION }, (request: CallableRequest<unknown>) => {
     const userId = requireUserId(request);

@@ -1,4 +1,4 @@
-import { displayNameSchema } from '@bramble/core';
+import { displayNameSchema, profileSchema, type Profile } from '@bramble/core';
 
 import type { MemberSession } from './memberSession';
 import { createSessionManager, type SessionManager } from './sessionManager';
@@ -72,22 +72,24 @@ export function createAccount(context: AppContext): Account {
     showToast('info', translate('notifications.accountDeleted'));
   }
 
-  async function createProfile(): Promise<void> {
+  async function createProfile(): Promise<Profile | null> {
     if (runningDeletion !== null) {
-      return;
+      return null;
     }
     const session = sessionManager.requireSession();
     const name = registeredName ?? firebase.auth.currentUser?.displayName;
     try {
-      await callFunction(firebase, 'createProfile', {
+      const response = await callFunction(firebase, 'createProfile', {
         displayName: displayNameSchema.safeParse(name).data ?? null,
         distanceUnit: getGuestDistanceUnit(stores.settings.getState()),
       });
+      return profileSchema.parse(response);
     } catch (error) {
       if (getErrorDetails(error)?.reason !== 'accountDeleted') {
         throw error;
       }
       await endDeletedSession(session);
+      return null;
     }
   }
 

@@ -10,7 +10,8 @@ import type { Action } from '../queue/actions';
 
 /** What to do when the server reports a profile that the member cannot use. */
 export interface ProfileHandlers {
-  onProfileMissing: () => Promise<void>;
+  /** Resolves to the created profile, or to null when the account is being deleted or is gone. */
+  onProfileMissing: () => Promise<Profile | null>;
   onDeletionStarted: () => Promise<void>;
 }
 
@@ -35,9 +36,18 @@ export async function openMemberSession(
   const sync = createMemberSync(context, repository, handleProfile);
   let isDeviceRegistered = false;
 
+  async function createMissingProfile(): Promise<void> {
+    const profile = await handlers.onProfileMissing();
+    // The listener usually reports the new profile first, but it can miss that change.
+    if (profile !== null && repository.getRecord().serverData.profile === null) {
+      await repository.updateServerData({ profile });
+      await handleProfile(profile);
+    }
+  }
+
   async function handleProfile(profile: Profile | null): Promise<void> {
     if (profile === null) {
-      return handlers.onProfileMissing();
+      return createMissingProfile();
     }
     if (profile.deletionStartedAt !== null) {
       return handlers.onDeletionStarted();

@@ -48,17 +48,10 @@ export function createMemberSync(
     };
   }
 
-  /** The listener can miss the profile that handleProfile has just created. */
-  function retryWhileProfileIsMissing(): void {
-    if (unsubscribe !== null && repository.getRecord().serverData.profile === null) {
-      retryTimer.scheduleRetry();
-    }
-  }
-
   function receiveProfile(serverProfile: Profile | null): void {
     const profile = resolveProfile(serverProfile, repository.getRecord().serverData);
     void repository.updateServerData({ profile });
-    handleProfile(profile).then(retryWhileProfileIsMissing, handleError);
+    handleProfile(profile).catch(handleError);
   }
 
   const refreshCopiesSerially = createSerialRunner(async () => {
