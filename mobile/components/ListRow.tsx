@@ -98,6 +98,6 @@ export const listRowStyles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
   value: { maxWidth: '50%' },
 });

@@ -65,6 +65,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="captionBold"
                 color={isSelected ? 'onPrimary' : 'textSecondary'}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={fontScaleLimits.compact}
               >
                 {option.label}

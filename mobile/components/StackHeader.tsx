@@ -7,8 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { OfflineLabel } from './OfflineLabel';
+import { useIsOffline } from '../lib/hooks/useDevice';
 import { translate } from '../lib/i18n';
-import { fontScaleLimits } from '../lib/theme';
+import { fontScaleLimits, sizes } from '../lib/theme';
 
 interface StackHeaderProps {
   title?: string;
@@ -19,6 +20,7 @@ interface StackHeaderProps {
 /** The header of a screen that is pushed over the tabs. */
 export function StackHeader({ title, dismissal = 'back' }: StackHeaderProps): ReactNode {
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   return (
     <View style={styles.header}>
       <View style={styles.side}>
@@ -39,7 +41,7 @@ export function StackHeader({ title, dismissal = 'back' }: StackHeaderProps): Re
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.trailingSide]}>
+      <View style={[styles.side, styles.trailingSide, isOffline && styles.offlineSide]}>
         <OfflineLabel />
       </View>
     </View>
@@ -48,7 +50,8 @@ export function StackHeader({ title, dismissal = 'back' }: StackHeaderProps): Re
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10, paddingVertical: 6 },
-  side: { flex: 1, minWidth: 86, flexDirection: 'row' },
+  side: { flex: 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
   trailingSide: { justifyContent: 'flex-end', paddingRight: 10 },
+  offlineSide: { minWidth: 92 },
   title: { flexShrink: 1 },
 });

@@ -81,7 +81,7 @@ test('plan a night', async ({ page }) => {
 test('an evening of three nearby bars', async ({ page }) => {
   await openPreviewAs(page, TEST_LOGINS.member);
   await openTab(page, 'Map');
-  await expect(page.getByLabel(/^Saved pin/).first()).toBeAttached();
+  await pressButton(page, 'Saved');
   await captureScreen(page, 'map-saved-pins');
   await openTab(page, 'My Guide');
   await pressButton(page, /^Plan a night/);

@@ -20,8 +20,8 @@ import { useBarSummary } from '../../lib/hooks/useBarSummary';
 import { useDistanceKm, useSearchedOutcode } from '../../lib/hooks/useDistance';
 import { usePerformIntent } from '../../lib/hooks/usePerformIntent';
 import { useServices } from '../../lib/hooks/useRuntime';
-import { translate } from '../../lib/i18n';
-import { formatAddress, formatPriceLevel } from '../../lib/i18n/bars';
+import { joinDetails, translate } from '../../lib/i18n';
+import { formatPriceLevel } from '../../lib/i18n/bars';
 import { spacing } from '../../lib/theme';
 
 const MAX_SHOWN_WALKING_MINUTES = 45;
@@ -94,7 +94,11 @@ export function BarOverview({ bar }: BarOverviewProps): ReactNode {
           />
         )}
         <OpeningHoursRow hours={bar.hours} />
-        <ListRow icon={MapPin} title={formatAddress(bar)} subtitle={walkingText} />
+        <ListRow
+          icon={MapPin}
+          title={bar.addressText}
+          subtitle={joinDetails([bar.postcode, walkingText])}
+        />
       </ListGroup>
     </>
   );

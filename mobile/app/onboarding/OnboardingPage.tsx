@@ -8,7 +8,7 @@ import { translate } from '../../lib/i18n';
 import { spacing } from '../../lib/theme';
 
 /** The height that the logo, the text and the buttons need; the artwork gets the rest. */
-const RESERVED_HEIGHT = 430;
+const RESERVED_HEIGHT = 452;
 const MAX_ARTWORK_HEIGHT = 284;
 
 interface OnboardingPageProps {

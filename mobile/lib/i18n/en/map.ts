@@ -52,7 +52,7 @@ export const map = {
     noMatches: { title: 'No bars match', message: 'Try another name, or loosen the filters.' },
     unknownPostcode: {
       title: 'Postcode not found',
-      message: 'Try a London postcode, like W1D or E2 8DY.',
+      message: 'Try a London postcode, like W1D or E2\u00A08DY.',
     },
     noBars: { title: 'No bars yet', message: 'We’re still out tasting. Check back soon.' },
   },
