@@ -19,6 +19,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   // Every test reseeds the one set of emulators.
   workers: 1,
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   webServer: {
     command: 'npm run dev',

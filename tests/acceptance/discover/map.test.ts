@@ -1,5 +1,7 @@
 import { CENTRAL_LONDON } from '@bramble/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { foregroundApp, launchApp, pressButton } from '../../support/app';
@@ -111,6 +113,20 @@ test('pressing a pin selects its bar without moving the camera', async () => {
   await pressButton('Pin: Far Bar');
 
   expect(await screen.findByRole('button', { name: /^Far Bar,/ })).toBeOnTheScreen();
+  expect(getMapProps().camera).toBe(camera);
+});
+
+test('dragging the card down dismisses it without moving the camera', async () => {
+  await createBar({ name: 'Near Bar' });
+  await launchApp(createTestPhone());
+  await screen.findByRole('button', { name: /^Near Bar,/ });
+  const { camera } = getMapProps();
+
+  fireGestureHandler(screen.UNSAFE_getByType(GestureDetector).props.gesture, [
+    { translationY: 120 },
+  ]);
+
+  await waitFor(() => expect(screen.queryByText('Near Bar')).not.toBeOnTheScreen());
   expect(getMapProps().camera).toBe(camera);
 });
 
