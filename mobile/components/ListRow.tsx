@@ -9,7 +9,7 @@ import { IconTile } from './IconTile';
 import { PendingMark } from './PendingMark';
 import { Touchable } from './Touchable';
 import { joinLabels } from '../lib/i18n';
-import { spacing } from '../lib/theme';
+import { fontScaleLimits, spacing } from '../lib/theme';
 
 interface ListRowProps {
   title: string;
@@ -42,12 +42,18 @@ export function ListRow({
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} color="textSecondary" />,
 }: ListRowProps): ReactNode {
+  const isSetting = value !== undefined || (Boolean(trailing) && !onPress);
+  const fontScaleLimit = isSetting ? fontScaleLimits.compact : fontScaleLimits.default;
   const content = (
     <>
       {icon ? <IconTile icon={icon} /> : leading}
       <View style={listRowStyles.text}>
         <View style={listRowStyles.titleLine}>
-          <AppText variant="bodyBold" style={listRowStyles.title}>
+          <AppText
+            variant="bodyBold"
+            maxFontSizeMultiplier={fontScaleLimit}
+            style={listRowStyles.title}
+          >
             {title}
           </AppText>
           {isPending && <PendingMark />}
@@ -59,7 +65,12 @@ export function ListRow({
         )}
       </View>
       {Boolean(value) && (
-        <AppText color="textSecondary" align="right" style={listRowStyles.value}>
+        <AppText
+          color="textSecondary"
+          align="right"
+          maxFontSizeMultiplier={fontScaleLimit}
+          style={listRowStyles.value}
+        >
           {value}
         </AppText>
       )}
