@@ -46,5 +46,5 @@ export function DistanceUnitSetting({ onChange }: DistanceUnitSettingProps): Rea
 }
 
 const styles = StyleSheet.create({
-  control: { width: 116, marginVertical: -spacing.xs },
+  control: { width: 104, marginVertical: -spacing.xs },
 });
